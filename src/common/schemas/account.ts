@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+import {coarsenDegrees} from '../geo';
+import {NOTIFY_RADIUS_M} from '../limits';
+import {
+  Contact,
+  Count,
+  Id,
+  Lat,
+  Lon,
+  Time,
+  typedText,
+  wholeMetres,
+} from './fields';
+
+/** Only ever sent to the user themselves. */
+export const User = v.object({
+  id: Id,
+  /** Empty until they have chosen one. */
+  displayName: v.string(),
+  contact: v.nullable(v.string()),
+  trustScore: Count,
+  notifyRadiusM: Count,
+  notificationsOn: v.boolean(),
+  lastCoarseLat: v.nullable(Lat),
+  lastCoarseLon: v.nullable(Lon),
+  /** Always null: notifications travel over the socket. */
+  pushToken: v.nullable(v.string()),
+  isGuest: v.boolean(),
+  createdAt: Time,
+});
+export type User = v.InferOutput<typeof User>;
+
+export const Profile = v.object({
+  displayName: typedText('Your name', 'displayName'),
+  contact: Contact,
+});
+export type Profile = v.InferOutput<typeof Profile>;
+
+export const AccountEdit = v.partial(
+  v.object({
+    ...Profile.entries,
+    notifyRadiusM: wholeMetres('The notify radius', NOTIFY_RADIUS_M),
+    notificationsOn: v.boolean('Notifications must be true or false.'),
+    lastCoarseLat: v.nullable(v.pipe(Lat, v.transform(coarsenDegrees))),
+    lastCoarseLon: v.nullable(v.pipe(Lon, v.transform(coarsenDegrees))),
+  }),
+);
+export type AccountEdit = v.InferOutput<typeof AccountEdit>;

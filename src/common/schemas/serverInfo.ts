@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+import {PROVIDERS} from './session';
+
+/** `GET /config`: what an app needs to know of this server before signing in. */
+export const ServerInfo = v.object({
+  signIn: v.array(v.picklist([...PROVIDERS, 'guest'])),
+  publicUrl: v.nullable(v.string()),
+  mapboxToken: v.nullable(v.string()),
+  mapStyleUrl: v.nullable(v.string()),
+});
+export type ServerInfo = v.InferOutput<typeof ServerInfo>;
+
+/**
+ * On every reply: the server's clock in milliseconds. A reply without it came
+ * from something in between, such as a Wi-Fi login page.
+ */
+export const SERVER_TIME_HEADER = 'server-time';

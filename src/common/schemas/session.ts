@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import {User} from './account';
+
+export const PROVIDERS = ['google', 'apple'] as const;
+export type Provider = (typeof PROVIDERS)[number];
+
+export const SignIn = v.variant(
+  'provider',
+  [
+    v.object({provider: v.literal('guest')}),
+    v.object({
+      provider: v.picklist(PROVIDERS),
+      token: v.string(),
+      codeVerifier: v.optional(v.string()),
+    }),
+  ],
+  'The provider must be guest, google or apple.',
+);
+export type SignIn = v.InferOutput<typeof SignIn>;
+
+export const Session = v.object({token: v.string(), user: User});
+export type Session = v.InferOutput<typeof Session>;
