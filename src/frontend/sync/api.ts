@@ -1,0 +1,79 @@
+import axios, {type AxiosInstance, type AxiosResponse} from 'axios';
+import * as v from 'valibot';
+import {ErrorReply} from '../../common/schemas/errors';
+import {SERVER_TIME_HEADER} from '../../common/schemas/serverInfo';
+import {SECOND_MS} from '../../common/time';
+import {ApiError} from './apiError';
+
+export {ApiError};
+
+const TIMEOUT_MS = 20 * SECOND_MS;
+
+type ApiOptions = {
+  serverUrl: string;
+  /** Null when the token cannot be read just now, which is not a sign-out. */
+  getToken?: () => Promise<string | null>;
+  /** The server has refused the token. */
+  onUnauthorized?: () => void;
+  /** Called as a request leaves; what it returns is given the server's time from the reply. */
+  timeRequest?: () => (serverMs: number) => void;
+};
+
+function retryAfterMs({headers}: AxiosResponse): number | undefined {
+  const seconds = Number(headers['retry-after']);
+  return seconds > 0 ? seconds * SECOND_MS : undefined;
+}
+
+function failureOf(reply: AxiosResponse): ApiError {
+  const body = v.is(ErrorReply, reply.data)
+    ? reply.data
+    : {code: 'internal', message: 'Something went wrong. Try again.'};
+  return new ApiError({
+    ...body,
+    status: reply.status,
+    retryAfterMs: retryAfterMs(reply),
+  });
+}
+
+/** Calls resolve only on our own server's word, and reject with an `ApiError`. */
+export function createApi(options: ApiOptions): AxiosInstance {
+  const {serverUrl, getToken, onUnauthorized, timeRequest} = options;
+  const api = axios.create({
+    baseURL: serverUrl,
+    allowAbsoluteUrls: false,
+    timeout: TIMEOUT_MS,
+    maxRedirects: 0,
+    validateStatus: null,
+  });
+  const timers = new WeakMap<
+    object,
+    ((serverMs: number) => void) | undefined
+  >();
+
+  api.interceptors.request.use(async request => {
+    if (getToken) {
+      const token = await getToken();
+      if (!token) throw ApiError.unreachable();
+      request.headers.setAuthorization(`Bearer ${token}`);
+    }
+    timers.set(request, timeRequest?.());
+    return request;
+  });
+
+  api.interceptors.response.use(
+    reply => {
+      const serverMs = Number(reply.headers[SERVER_TIME_HEADER]);
+      if (!serverMs) throw ApiError.unreachable(retryAfterMs(reply));
+      // The reply to a GET may come from a cache, with the time of long ago.
+      const mayBeCached =
+        reply.config.method === 'get' &&
+        /max-age=[1-9]/.test(String(reply.headers['cache-control']));
+      if (!mayBeCached) timers.get(reply.config)?.(serverMs);
+      if (reply.status < 300) return reply;
+      if (reply.status === 401) onUnauthorized?.();
+      throw failureOf(reply);
+    },
+    error => Promise.reject(ApiError.from(error)),
+  );
+  return api;
+}
