@@ -1,0 +1,110 @@
+import type {LatLon} from '../../common/geo';
+import {MINUTE_MS, SECOND_MS} from '../../common/time';
+import {
+  toPlace,
+  toReading,
+  type LocationAccess,
+  type LocationSource,
+  type ReadingsListener,
+} from '../tracking/locationSource';
+import {holdInOneTab} from './tabLock';
+
+// expo-location's web watcher reports no errors and ignores accuracy options,
+// so this file speaks to the browser itself.
+
+const SILENCE_MS = 10 * SECOND_MS;
+const FRESH = {enableHighAccuracy: true, maximumAge: 0};
+
+/** Safari says `prompt` even after an answer, so the last answer is remembered. */
+let answer: 'ready' | 'denied' | null = null;
+
+function position(
+  options: PositionOptions,
+): Promise<GeolocationPosition | GeolocationPositionError> {
+  return new Promise(resolve =>
+    navigator.geolocation.getCurrentPosition(resolve, resolve, {
+      timeout: SILENCE_MS,
+      ...options,
+    }),
+  );
+}
+
+function watch(onReadings: ReadingsListener): () => void {
+  let isWatching = true;
+  let silence: ReturnType<typeof setTimeout> | undefined;
+  const report = (found: GeolocationPosition) => {
+    if (!isWatching) return;
+    awaitNext();
+    void onReadings([toReading(found)]);
+  };
+  // A browser may send nothing while the phone lies still.
+  const awaitNext = () => {
+    clearTimeout(silence);
+    silence = setTimeout(async () => {
+      awaitNext();
+      const found = await position(FRESH);
+      if ('coords' in found) report(found);
+    }, SILENCE_MS);
+  };
+  const watchId = navigator.geolocation.watchPosition(report, null, FRESH);
+  awaitNext();
+  // Refused on a hidden page or a low battery; the page says to keep it open anyway.
+  const wakeLock = navigator.wakeLock?.request('screen').catch(() => null);
+
+  return () => {
+    isWatching = false;
+    clearTimeout(silence);
+    navigator.geolocation.clearWatch(watchId);
+    void wakeLock?.then(lock => lock?.release());
+  };
+}
+
+let release: (() => void) | null = null;
+
+/** Starting again renews the wake lock, which is lost whenever the page is hidden. */
+export const deviceLocation: LocationSource = {
+  async start(onReadings) {
+    release?.();
+    release = holdInOneTab('recording', () => watch(onReadings));
+  },
+  async stop() {
+    release?.();
+    release = null;
+  },
+};
+
+/** Never prompts. */
+export async function checkLocationAccess(): Promise<LocationAccess> {
+  if (!window.isSecureContext || !navigator.geolocation) return 'noGps';
+  const permission = await navigator.permissions
+    ?.query({name: 'geolocation'})
+    .catch(() => null);
+  if (permission?.state === 'granted') return 'ready';
+  if (permission?.state === 'denied') return 'denied';
+  return answer === 'ready' ? 'ready' : 'unasked';
+}
+
+/** Waits for the answer to the prompt, but not for a fix. */
+export async function askForLocationAccess(): Promise<LocationAccess> {
+  const access = await checkLocationAccess();
+  if (access !== 'unasked') return access;
+  const found = await position({timeout: 1, maximumAge: Infinity});
+  const isDenied = 'code' in found && found.code === found.PERMISSION_DENIED;
+  answer = isDenied ? 'denied' : 'ready';
+  return answer;
+}
+
+/** A page cannot open the browser's settings. */
+export const openLocationSettings = null;
+
+/** Never prompts. Null without permission, or if no position comes in time. */
+export async function getCurrentPlace(): Promise<LatLon | null> {
+  if ((await checkLocationAccess()) !== 'ready') return null;
+  const found = await position({...FRESH, maximumAge: MINUTE_MS});
+  return 'coords' in found ? toPlace(found) : null;
+}
+
+export async function askForCurrentPlace(): Promise<LatLon | null> {
+  await askForLocationAccess();
+  return getCurrentPlace();
+}

@@ -1,0 +1,108 @@
+import * as v from 'valibot';
+import {distanceM, wrapLon, type LatLon} from '../../common/geo';
+import {SECOND_MS} from '../../common/time';
+import {isUsable, type Fix, type Reading} from '../../common/tracking/fix';
+import {
+  advanceTrace,
+  Link,
+  MAX_STEP,
+  type Trace,
+} from '../../common/tracking/trace';
+import {TRACKED_RADIUS_FACTOR, type Zone} from '../../common/zone';
+
+export const PRIVATE_RADIUS_M = 150;
+
+/** The first fix may be a spike, so those that follow it this soon are protected too. */
+const SETTLING_MS = 30 * SECOND_MS;
+
+/** Indoors, a Wi-Fi position this rough may be all that is ever known of the start. */
+const ROUGHEST_START_M = 100;
+
+export const Circle = v.object({
+  lat: v.number(),
+  lon: v.number(),
+  radiusM: v.number(),
+});
+
+export const Privacy = v.object({
+  circles: v.array(Circle),
+  /** While the start is still being located: the time of its first usable fix, if any. */
+  locating: v.nullable(v.object({firstFixAt: v.nullable(v.number())})),
+});
+export type Privacy = v.InferOutput<typeof Privacy>;
+
+export function isPrivate(circles: readonly Zone[], place: LatLon): boolean {
+  return circles.some(circle => distanceM(circle, place) <= circle.radiusM);
+}
+
+/** Whether keeping `start` private would hide any of the search, and so is a choice to offer. */
+export function isPrivacyAChoice(zone: Zone, start: LatLon | null): boolean {
+  const reachM = zone.radiusM * TRACKED_RADIUS_FACTOR + PRIVATE_RADIUS_M;
+  return !start || distanceM(zone, start) <= reachM;
+}
+
+/** Adds a circle that holds the 150 m around `place`, wherever within `errorM` it truly is. */
+export function withCircleAround(
+  circles: Zone[],
+  {lat, lon}: LatLon,
+  errorM = 0,
+): Zone[] {
+  const added = {lat, lon, radiusM: PRIVATE_RADIUS_M + errorM};
+  const isCovered = circles.some(
+    circle => distanceM(circle, added) + added.radiusM <= circle.radiusM,
+  );
+  return isCovered ? circles : [...circles, added];
+}
+
+/** Joining never waits for a fix, so the first readings say where the start is. */
+export function locateStart(
+  privacy: Privacy,
+  reading: Reading,
+  joinedAt: number,
+  now: number,
+): Privacy {
+  const {circles, locating} = privacy;
+  const errorM = reading.accuracyM ?? 0;
+  const isRough = errorM > 0 && errorM <= ROUGHEST_START_M;
+  if (
+    !locating ||
+    !isRough ||
+    !isUsable({...reading, accuracyM: 1}, joinedAt, now)
+  ) {
+    return privacy;
+  }
+  const {firstFixAt} = locating;
+  if (firstFixAt !== null && reading.at - firstFixAt > SETTLING_MS) {
+    return {circles, locating: null};
+  }
+  const {at} = reading;
+  const isElsewhere = !isPrivate(circles, reading);
+  const isFirstFix = firstFixAt === null && isUsable(reading, joinedAt, now);
+  return {
+    circles:
+      isFirstFix || isElsewhere
+        ? withCircleAround(circles, reading, errorM)
+        : circles,
+    locating: isFirstFix ? {firstFixAt: at} : locating,
+  };
+}
+
+/**
+ * Whether the server would draw a line from what it has been sent to `fix`, now or
+ * through a later fix. Across a withheld stretch, that line was not walked.
+ */
+export function wouldBeJoined(trace: Trace | null, fix: Fix): boolean {
+  return (
+    trace !== null &&
+    fix.at - trace.latest.at <= MAX_STEP.ms &&
+    advanceTrace(trace, fix).link !== Link.start
+  );
+}
+
+/**
+ * Tells the server "outside the zone" without saying where: the far side of the
+ * Earth from the pin, which no edit of the zone will bring onto the map.
+ */
+export function somewhereOutside(zone: Zone, fix: Fix): Fix {
+  return {...fix, lat: -zone.lat, lon: wrapLon(zone.lon + 180)};
+}

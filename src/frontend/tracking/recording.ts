@@ -1,0 +1,148 @@
+import * as v from 'valibot';
+import {isUsable, ACCURACY_M} from '../../common/tracking/fix';
+import type {Fix, Reading} from '../../common/tracking/fix';
+import {MAX_STEP, type Trace} from '../../common/tracking/trace';
+import {isInTrackedArea, type Zone} from '../../common/zone';
+import {
+  Circle,
+  isPrivate,
+  locateStart,
+  Privacy,
+  somewhereOutside,
+  wouldBeJoined,
+} from './privacy';
+import {NEW_SAMPLER, sample, Sampler, StoredFix} from './sampler';
+
+/** One participation, as the phone holds it from Join to Leave. Times are the server's. */
+export const Recording = v.object({
+  alertId: v.string(),
+  participationId: v.string(),
+  title: v.string(),
+  zone: Circle,
+  joinedAt: v.number(),
+  sampler: Sampler,
+  privacy: Privacy,
+  /** The latest fix that was believed, sampled or not. */
+  here: v.nullable(StoredFix),
+  /** Whether fixes have been held back since the last one that went on the trail. */
+  isWithholding: v.boolean(),
+  /** The time and accuracy of the latest reading, however poor. */
+  heardAt: v.number(),
+  accuracyM: v.nullable(v.number()),
+  /** The last fix that was accurate enough to shade ground. */
+  goodFixAt: v.number(),
+  lastMoveAt: v.number(),
+  distanceM: v.number(),
+  /** A stretch of time with no readings, until the searcher has seen it. */
+  gap: v.nullable(v.object({from: v.number(), to: v.number()})),
+  /** Whether the searcher has yet to see that the zone changed. */
+  hasZoneChanged: v.boolean(),
+  warnedOfWeakGpsAt: v.nullable(v.number()),
+  askedIfSearchingAt: v.nullable(v.number()),
+});
+export type Recording = v.InferOutput<typeof Recording>;
+
+export function startRecording(
+  {id, title, lat, lon, radiusM}: Zone & {id: string; title: string},
+  participationId: string,
+  now: number,
+  privacy: Privacy,
+): Recording {
+  return {
+    alertId: id,
+    participationId,
+    title,
+    zone: {lat, lon, radiusM},
+    joinedAt: now,
+    sampler: NEW_SAMPLER,
+    privacy,
+    here: null,
+    isWithholding: false,
+    heardAt: now,
+    accuracyM: null,
+    goodFixAt: now,
+    lastMoveAt: now,
+    distanceM: 0,
+    gap: null,
+    hasZoneChanged: false,
+    warnedOfWeakGpsAt: null,
+    askedIfSearchingAt: null,
+  };
+}
+
+/** Notes the silence before `at`, if it was long enough to break the trail. */
+export function withGapUntil(recording: Recording, at: number): Recording {
+  const {heardAt, here} = recording;
+  return here && at - heardAt > MAX_STEP.ms
+    ? {...recording, gap: {from: heardAt, to: at}}
+    : recording;
+}
+
+function hear(recording: Recording, reading: Reading, now: number): Recording {
+  const at = Math.min(reading.at, now);
+  if (!(at >= recording.heardAt)) return recording;
+  const {accuracyM} = reading;
+  return {
+    ...withGapUntil(recording, at),
+    heardAt: at,
+    accuracyM: accuracyM !== null && accuracyM > 0 ? accuracyM : null,
+  };
+}
+
+export type Step = {
+  recording: Recording;
+  /** What the server is to be told. */
+  upload?: Fix;
+  /** Whether `upload` is part of the trail. */
+  isOnTrail?: boolean;
+};
+
+function route(recording: Recording, fix: Fix, trace: Trace | null): Step {
+  const {zone, privacy} = recording;
+  const isHidden = isPrivate(privacy.circles, fix);
+  const isWithholding = recording.isWithholding || isHidden;
+  if (!isInTrackedArea(zone, fix)) {
+    return {
+      recording: {...recording, isWithholding},
+      upload: isHidden ? somewhereOutside(zone, fix) : fix,
+    };
+  }
+  if (isHidden || (isWithholding && wouldBeJoined(trace, fix))) {
+    return {recording: {...recording, isWithholding}};
+  }
+  return {
+    recording: {...recording, isWithholding: false},
+    upload: fix,
+    isOnTrail: true,
+  };
+}
+
+/** Decides what becomes of one reading. `trace` is that of the trail so far. */
+export function applyReading(
+  before: Recording,
+  reading: Reading,
+  trace: Trace | null,
+  now: number,
+): Step {
+  const {joinedAt} = before;
+  const heard = {
+    ...hear(before, reading, now),
+    privacy: locateStart(before.privacy, reading, joinedAt, now),
+  };
+  if (!isUsable(reading, joinedAt, now)) return {recording: heard};
+
+  const {sampler, verdict} = sample(before.sampler, reading);
+  if (verdict === 'outranked') {
+    return {recording: {...heard, sampler, accuracyM: before.accuracyM}};
+  }
+  const isGood = reading.accuracyM <= ACCURACY_M.shadesGround;
+  const recording = {
+    ...heard,
+    sampler,
+    here: reading,
+    goodFixAt: isGood
+      ? Math.max(before.goodFixAt, Math.min(reading.at, now))
+      : before.goodFixAt,
+  };
+  return verdict === 'taken' ? route(recording, reading, trace) : {recording};
+}
