@@ -1,0 +1,74 @@
+import {HOUR_MS, MINUTE_MS} from '../../../src/common/time';
+import type {ClueText, ScriptedSearch} from '../script';
+import {streetNetwork} from '../streets/network';
+import {TILES_CENTRE} from '../streets/tiles';
+import {createChance} from './chance';
+import {appeal} from './route';
+import {searcherScript} from './searcher';
+
+const ALERT = {
+  category: 'pet',
+  title: 'Grey tabby, red collar',
+  description:
+    'A simulated search. She slipped out of the back door, and is shy: look under cars and porches, and do not chase her.',
+  ...TILES_CENTRE,
+  radiusM: 750,
+} as const;
+
+/** The last two come after the demo has opened. */
+const CLUES: (ClueText & {minute: number})[] = [
+  {
+    minute: 18,
+    kind: 'sighting',
+    note: 'A grey cat ran under a parked van here.',
+  },
+  {minute: 33, kind: 'clue', note: 'Red collar on the pavement, no tag.'},
+  {
+    minute: 49,
+    kind: 'comment',
+    note: 'The yards on this side are locked. Nobody has looked in them.',
+  },
+  {
+    minute: 62,
+    kind: 'sighting',
+    note: 'Tabby on a garage roof, heading uphill.',
+  },
+  {minute: 75, kind: 'clue', note: 'Fresh paw prints by the bins.'},
+];
+
+/** Everyone has joined by then. */
+const GATHERING_MS = 57 * MINUTE_MS;
+
+/** A search raised an hour before `now`. The same seed gives the same walks. */
+export function crowdSearch(
+  searchers: number,
+  now: number,
+  seed = 1,
+): ScriptedSearch {
+  const raisedAt = now - HOUR_MS;
+  const spots = streetNetwork(ALERT);
+  const luck = createChance(seed);
+  const scripts = Array.from({length: searchers}, (_, index) => {
+    const chance = luck.fork();
+    // Word spreads: the first to come live near the pin, and more come as the hour goes on.
+    const reach = Math.sqrt((index + 1) / searchers);
+    const start = chance.pick(
+      spots.slice(0, Math.ceil(spots.length * reach)),
+      appeal,
+    );
+    const joinsAt =
+      raisedAt +
+      MINUTE_MS +
+      Math.round(Math.sqrt(index / searchers) * GATHERING_MS);
+    const clue = CLUES[index];
+    return searcherScript(
+      {
+        start,
+        joinsAt,
+        clue: clue && {...clue, at: raisedAt + clue.minute * MINUTE_MS},
+      },
+      chance,
+    );
+  });
+  return {alert: ALERT, raisedAt, scripts};
+}

@@ -1,0 +1,53 @@
+import {MINUTE_MS, SECOND_MS} from '../../../src/common/time';
+import type {ClueText, Script} from '../script';
+import type {Spot} from '../streets/network';
+import type {Chance} from './chance';
+import {createReceiver, READING_EVERY_MS} from './receiver';
+import {follow, roam} from './route';
+
+const METRES_PER_SECOND = [0.7, 1.3] as const;
+const OUTING_MS = [20 * MINUTE_MS, 90 * MINUTE_MS] as const;
+const REST_MS = [5 * MINUTE_MS, 15 * MINUTE_MS] as const;
+const PAUSE = {
+  everyMs: 12 * MINUTE_MS,
+  lastsMs: [30 * SECOND_MS, 5 * MINUTE_MS],
+} as const;
+
+export type Plan = {
+  start: Spot;
+  joinsAt: number;
+  /** Dropped wherever they are when its time comes. */
+  clue?: ClueText & {at: number};
+};
+
+/** Walks, pauses, leaves for a rest and joins again, without end. */
+export function* searcherScript(plan: Plan, chance: Chance): Script {
+  const walkOn = follow(roam(plan.start, chance));
+  const receive = createReceiver(chance);
+  const strideM =
+    (chance.within(METRES_PER_SECOND) * READING_EVERY_MS) / SECOND_MS;
+  let {clue} = plan;
+  let pausedUntil = 0;
+
+  for (let at = plan.joinsAt; ; at += Math.round(chance.within(REST_MS))) {
+    yield {type: 'join', at};
+    const leavesAt = at + chance.within(OUTING_MS);
+    for (; at < leavesAt; at += READING_EVERY_MS) {
+      if (chance.happens(READING_EVERY_MS / PAUSE.everyMs)) {
+        pausedUntil = at + chance.within(PAUSE.lastsMs);
+      }
+      const place = walkOn(at < pausedUntil ? 0 : strideM);
+      const reading = receive(place, at);
+      if (reading) yield {type: 'reading', at, reading};
+      if (clue && at >= clue.at) {
+        yield {
+          type: 'clue',
+          at,
+          clue: {kind: clue.kind, note: clue.note, ...place},
+        };
+        clue = undefined;
+      }
+    }
+    yield {type: 'leave', at};
+  }
+}

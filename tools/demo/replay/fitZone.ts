@@ -1,0 +1,43 @@
+import {distanceM, wrapLon, type LatLon} from '../../../src/common/geo';
+import {ZONE_RADIUS_M} from '../../../src/common/limits';
+import type {Zone} from '../../../src/common/zone';
+
+const MARGIN_M = 30;
+
+function ascending(values: number[]): number[] {
+  return values.sort((a, b) => a - b);
+}
+
+function median(values: number[]): number {
+  return ascending(values)[values.length >> 1] ?? 0;
+}
+
+function midrange(values: number[]): number {
+  const sorted = ascending(values);
+  return ((sorted[0] ?? 0) + (sorted.at(-1) ?? 0)) / 2;
+}
+
+/** The circle round a walk, within a zone's limits. A wild point, such as 0, 0, does not move it. */
+export function fitZone(places: readonly LatLon[]): Zone {
+  const middleLat = median(places.map(({lat}) => lat));
+  const middle = places.find(({lat}) => lat === middleLat);
+  if (!middle) throw new Error('A zone needs at least one place.');
+  const near = places.filter(
+    place => distanceM(middle, place) <= ZONE_RADIUS_M.max,
+  );
+  const centre = {
+    lat: midrange(near.map(({lat}) => lat)),
+    lon: wrapLon(
+      middle.lon + midrange(near.map(({lon}) => wrapLon(lon - middle.lon))),
+    ),
+  };
+  const farthestM = near.reduce(
+    (most, place) => Math.max(most, distanceM(centre, place)),
+    0,
+  );
+  const radiusM = Math.ceil((farthestM + MARGIN_M) / 10) * 10;
+  return {
+    ...centre,
+    radiusM: Math.min(Math.max(radiusM, ZONE_RADIUS_M.min), ZONE_RADIUS_M.max),
+  };
+}

@@ -1,0 +1,21 @@
+import type {NewAlert} from '../../src/common/schemas/alert';
+import type {NewClue} from '../../src/common/schemas/clue';
+import type {Reading} from '../../src/common/tracking/fix';
+
+export type ClueText = Pick<NewClue, 'kind' | 'note'>;
+
+/** Something that happens to one searcher's phone. `at` is in milliseconds. */
+export type Step = {at: number} & (
+  | {type: 'join' | 'leave'}
+  | {type: 'reading'; reading: Reading}
+  | {type: 'clue'; clue: ClueText & Pick<NewClue, 'lat' | 'lon'>}
+);
+
+/** One searcher's steps, in time order. It may never end. */
+export type Script = Iterator<Step, void>;
+
+export type ScriptedSearch = {
+  alert: NewAlert;
+  raisedAt: number;
+  scripts: Script[];
+};
