@@ -51,7 +51,7 @@ export function crowdSearch(
   const scripts = Array.from({length: searchers}, (_, index) => {
     const chance = luck.fork();
     // Word spreads: the first to come live near the pin, and more come as the hour goes on.
-    const reach = Math.sqrt((index + 1) / searchers);
+    const reach = ((index + 1) / searchers) ** 2;
     const start = chance.pick(
       spots.slice(0, Math.ceil(spots.length * reach)),
       appeal,

@@ -44,13 +44,14 @@ export function createReceiver(chance: Chance): Receiver {
         ? chance.within(POOR_SPELL.accuracyM)
         : usualM * chance.within([0.9, 1.2]);
     const spikeM = begins(SPIKE) ? chance.within(SPIKE.metres) : 0;
+    const bearing = chance.within([0, 2 * Math.PI]);
     // Phones state the radius that holds about two fixes in three.
     const deviationM = accuracyM / 1.5;
     return {
       ...offsetBy(
         place,
-        error.east * deviationM + spikeM,
-        error.north * deviationM,
+        error.east * deviationM + Math.sin(bearing) * spikeM,
+        error.north * deviationM + Math.cos(bearing) * spikeM,
       ),
       accuracyM,
       at,

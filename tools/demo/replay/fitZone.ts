@@ -19,18 +19,19 @@ function midrange(values: number[]): number {
 
 /** The circle round a walk, within a zone's limits. A wild point, such as 0, 0, does not move it. */
 export function fitZone(places: readonly LatLon[]): Zone {
-  const middleLat = median(places.map(({lat}) => lat));
-  const middle = places.find(({lat}) => lat === middleLat);
-  if (!middle) throw new Error('A zone needs at least one place.');
+  // Longitudes are taken relative to one of them, so that a walk may cross the 180th meridian.
+  const baseLon = median(places.map(({lon}) => lon));
+  const centreOf = (some: readonly LatLon[], average: typeof median) => ({
+    lat: average(some.map(({lat}) => lat)),
+    lon: wrapLon(
+      baseLon + average(some.map(({lon}) => wrapLon(lon - baseLon))),
+    ),
+  });
+  const middle = centreOf(places, median);
   const near = places.filter(
     place => distanceM(middle, place) <= ZONE_RADIUS_M.max,
   );
-  const centre = {
-    lat: midrange(near.map(({lat}) => lat)),
-    lon: wrapLon(
-      middle.lon + midrange(near.map(({lon}) => wrapLon(lon - middle.lon))),
-    ),
-  };
+  const centre = near.length > 0 ? centreOf(near, midrange) : middle;
   const farthestM = near.reduce(
     (most, place) => Math.max(most, distanceM(centre, place)),
     0,
