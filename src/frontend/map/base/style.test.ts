@@ -1,0 +1,31 @@
+import {expect, it} from 'vitest';
+import {withLevels} from './style';
+
+const orderOf = layers =>
+  withLevels({sources: {}, layers}).layers.map(({id}) => id);
+
+it('puts ground over land and buildings, and under roads and labels', () => {
+  const order = orderOf([
+    {id: 'land', type: 'background'},
+    {id: 'minor', type: 'line', source: 's', 'source-layer': 'transportation'},
+    {id: 'names', type: 'symbol', source: 's'},
+    {id: 'building', type: 'fill', source: 's'},
+    {id: 'river', type: 'line', source: 's', 'source-layer': 'waterway'},
+  ]);
+  expect(order.slice(1, 9)).toEqual([
+    'land',
+    'minor',
+    'building',
+    'river',
+    'level/ground',
+    'minor/over-ground',
+    'names',
+    'level/history',
+  ]);
+});
+
+it('lets a raster map show through the ground', () => {
+  expect(
+    orderOf([{id: 'tiles', type: 'raster', source: 's'}]).slice(1, 4),
+  ).toEqual(['tiles', 'level/ground', 'tiles/over-ground']);
+});

@@ -1,0 +1,2 @@
+/** Pixels of an icon for each point on the screen. */
+export const ICON_SCALE = 3;

@@ -1,0 +1,45 @@
+import type {GeoJsonProperties} from 'geojson';
+import type {Ref} from 'react';
+import type {LatLon} from '../../../common/geo';
+import type {BaseStyle} from '../base/style';
+import type {Camera, Insets} from '../camera';
+import type {Layer, Overlay} from '../types';
+
+/** Half of a thumb: what lies this many points from a tap is under it. */
+export const TAP_REACH = 18;
+
+/** Where the scale bar and the base map's credit sit, from the corner that is not covered. */
+export const ORNAMENTS = {left: 12, creditBottom: 4, scaleBottom: 30} as const;
+
+export type MapTap = {
+  place: LatLon;
+  /** The properties of the overlays' features under the finger, topmost first. */
+  hits: GeoJsonProperties[];
+};
+
+export type RendererHandle = {
+  moveTo(camera: Camera, durationMs: number): void;
+};
+
+export type RendererProps = {
+  ref: Ref<RendererHandle>;
+  baseStyle: BaseStyle;
+  mapboxToken: string | null;
+  overlays: readonly Overlay[];
+  /** Read once. After that only the user and `moveTo` move the camera. */
+  initialCamera: Camera;
+  insets: Insets;
+  label: string;
+  onTap(tap: MapTap): void;
+  onCameraChange(camera: Camera, isByUser: boolean): void;
+};
+
+export function layerId(overlayId: string, layer: Layer): string {
+  return `${overlayId}/${layer.name}`;
+}
+
+export function layerIds(overlays: readonly Overlay[]): string[] {
+  return overlays.flatMap(({id, layers}) =>
+    layers.map(layer => layerId(id, layer)),
+  );
+}
