@@ -9,7 +9,7 @@ export {ApiError};
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 
-type ApiOptions = {
+export type ApiOptions = {
   serverUrl: string;
   /** Null when the token cannot be read just now, which is not a sign-out. */
   getToken?: () => Promise<string | null>;

@@ -1,0 +1,109 @@
+import type {AxiosInstance} from 'axios';
+import type {Clock} from '../common/time';
+import {createApi} from './sync/api';
+import {createServerClock, type ServerClock} from './sync/clock';
+import {ownTokenOnly} from './sync/ownToken';
+import type {PhotoUploader} from './sync/queue/clueLane';
+import {createUploadQueue, type UploadQueue} from './sync/queue/queue';
+import {CACHE_FOLDER, createRoomyStore} from './sync/roomyStore';
+import {createLiveSocket, type LiveSocket} from './sync/socket';
+import {folderOf, type KeyValueStore} from './sync/storage';
+import {type SearchWatch, watchSearch} from './sync/watch/searchWatch';
+import type {LocationSource} from './tracking/locationSource';
+import {createRecorder, type Recorder} from './tracking/recorder';
+
+export type ClientOptions = {
+  serverUrl: string;
+  userId: string;
+  /** Null when it cannot be read just now. Saving needs no token. */
+  getToken(): Promise<string | null>;
+  /** The client keeps to the folder named by `userId`. */
+  storage: KeyValueStore;
+  location: LocationSource;
+  photos?: PhotoUploader;
+  WebSocket?: typeof WebSocket;
+  deviceNow?: Clock;
+  /** The server has refused the token. What is queued stays for the next sign-in. */
+  onUnauthorized?(): void;
+};
+
+export type Client = {
+  userId: string;
+  serverUrl: string;
+  api: AxiosInstance;
+  clock: ServerClock;
+  queue: UploadQueue;
+  socket: LiveSocket;
+  recorder: Recorder;
+  watchSearch(alertId: string): SearchWatch;
+  /** The network or the app is back. */
+  wake(): void;
+  /** Stops all traffic, but not GPS: leave the search first. */
+  close(): void;
+};
+
+/** All that one signed-in account does with the server, with or without a screen. */
+export function createClient(options: ClientOptions): Client {
+  const {serverUrl, userId, location, photos, deviceNow} = options;
+  const storage = folderOf(createRoomyStore(options.storage), userId);
+  const clock = createServerClock(storage, deviceNow ?? (() => Date.now()));
+  const {now} = clock;
+  const watches = new Set<SearchWatch>();
+  let isClosed = false;
+
+  const link = {
+    serverUrl,
+    getToken: async () => (isClosed ? null : options.getToken()),
+    // A late reply to this client must not sign out whoever came next.
+    onUnauthorized: () => void (isClosed || options.onUnauthorized?.()),
+    timeRequest: clock.timeRequest,
+  };
+  const api = createApi(link);
+  const socket = createLiveSocket({...link, WebSocket: options.WebSocket});
+  const queue = createUploadQueue({
+    storage: folderOf(storage, 'queue'),
+    api: createApi({...link, getToken: ownTokenOnly(userId, link)}),
+    now,
+    photos,
+  });
+  const cache = folderOf(folderOf(options.storage, userId), CACHE_FOLDER);
+
+  // A socket that has come up is the first news that the server is back.
+  socket.store.subscribe(({isLive}) => {
+    if (isLive && queue.store.getState().isOffline) void queue.flush();
+  });
+
+  return {
+    userId,
+    serverUrl,
+    api,
+    clock,
+    queue,
+    socket,
+    recorder: createRecorder({api, queue, clock, socket, storage, location}),
+    watchSearch(alertId) {
+      const watch = watchSearch(alertId, {api, socket, queue, cache, now});
+      watches.add(watch);
+      return {
+        ...watch,
+        close() {
+          watches.delete(watch);
+          watch.close();
+        },
+      };
+    },
+    wake() {
+      socket.wake();
+      void queue.flush();
+      for (const watch of watches) {
+        if (!watch.store.getState().isLive) void watch.refresh();
+      }
+    },
+    close() {
+      isClosed = true;
+      for (const watch of watches) watch.close();
+      queue.close();
+      socket.close();
+    },
+  };
+}

@@ -1,0 +1,147 @@
+import * as v from 'valibot';
+import {Search} from '../../../common/schemas/search';
+import {PackOrigin} from '../../../common/schemas/tracking';
+import {
+  mergePatches,
+  type Origin,
+  packPatches,
+  type TrailPatch,
+  unpackPatches,
+} from '../../../common/wire/patches';
+import {
+  folderOf,
+  type KeyValueStore,
+  readStored,
+  removeAll,
+  writeStored,
+} from '../storage';
+import type {HeldTrails} from './heldTrails';
+
+/** A browser gives some 2.5 million characters in all, and the queue needs most of them. */
+export const CACHE_LIMIT = {searches: 5, characters: 1_000_000} as const;
+/** Past this many, a search's chunks are rewritten as one. */
+const MAX_CHUNKS = 100;
+
+const PICTURE_KEY = 'picture';
+
+const Picture = v.object({
+  search: Search,
+  updatedAt: v.number(),
+  historyProgress: v.number(),
+  /** How far the trails reached when it was saved. */
+  seq: v.number(),
+});
+export type Picture = Omit<v.InferOutput<typeof Picture>, 'seq'>;
+
+/** The patches of the log after `after`, up to `seq`. Each stands alone, whichever tab wrote it. */
+const Chunk = v.object({
+  epoch: v.string(),
+  after: v.number(),
+  seq: v.number(),
+  origin: PackOrigin,
+  data: v.string(),
+});
+
+export type SearchCache = {
+  /** What an earlier visit saved. Its trails are in `trails` already. */
+  picture: Picture | undefined;
+  /** Saves the picture, and the points that have come since the last save. */
+  save(picture: Picture, origin: Origin | null): void;
+  clear(): void;
+};
+
+/** Drops the searches seen longest ago. False if this one alone leaves no room. */
+function makeRoom(cache: KeyValueStore, alertId: string, characters: number) {
+  const sizes = new Map([[alertId, 0]]);
+  let total = characters;
+  for (const key of cache.getAllKeys()) {
+    const [id = ''] = key.split('/');
+    const size = key.length + (cache.getString(key)?.length ?? 0);
+    sizes.set(id, (sizes.get(id) ?? 0) + size);
+    total += size;
+  }
+  const isFull = () =>
+    total > CACHE_LIMIT.characters || sizes.size > CACHE_LIMIT.searches;
+  if (!isFull()) return true;
+
+  const seenAt = (id: string) =>
+    readStored(folderOf(cache, id), PICTURE_KEY, Picture)?.updatedAt ?? 0;
+  const others = [...sizes.keys()].filter(id => id !== alertId);
+  for (const id of others.sort((a, b) => seenAt(a) - seenAt(b))) {
+    removeAll(folderOf(cache, id));
+    total -= sizes.get(id) ?? 0;
+    sizes.delete(id);
+    if (!isFull()) return true;
+  }
+  return false;
+}
+
+/** Keeps a search for opening offline. A write that does not fit is skipped. */
+export function openSearchCache(
+  cache: KeyValueStore,
+  alertId: string,
+  trails: HeldTrails,
+): SearchCache {
+  const storage = folderOf(cache, alertId);
+  const chunks = folderOf(storage, 'trails');
+
+  const stored = chunks
+    .getAllKeys()
+    .flatMap(key => readStored(chunks, key, Chunk) ?? [])
+    .sort((a, b) => a.after - b.after);
+  for (const chunk of stored) {
+    const {epoch, seq} = trails.cursor() ?? {epoch: chunk.epoch, seq: 0};
+    if (chunk.epoch === epoch && chunk.after <= seq && seq < chunk.seq) {
+      trails.apply(unpackPatches(chunk.data, chunk.origin), chunk);
+    }
+  }
+  const heldSeq = () => trails.cursor()?.seq ?? 0;
+  const saved = readStored(storage, PICTURE_KEY, Picture);
+  const picture = saved && {
+    search: saved.search,
+    updatedAt: saved.updatedAt,
+    historyProgress:
+      saved.historyProgress * Math.min(1, (heldSeq() + 1) / (saved.seq + 1)),
+  };
+
+  let savedSeq = 0;
+  let unsaved: TrailPatch[] = [];
+  trails.listen({
+    reset: () => (savedSeq = 0),
+    apply: patches => void (savedSeq > 0 && unsaved.push(...patches)),
+  });
+  savedSeq = heldSeq();
+
+  function saveTrails(origin: Origin) {
+    const cursor = trails.cursor();
+    const keys = chunks.getAllKeys();
+    const isWhole =
+      savedSeq === 0 ||
+      keys.length >= MAX_CHUNKS ||
+      !keys.some(key => key.endsWith(`-${savedSeq}`));
+    if (!isWhole && unsaved.length === 0) return;
+    const patches = isWhole ? trails.all() : mergePatches(unsaved);
+    const after = isWhole ? 0 : savedSeq;
+    if (isWhole) removeAll(chunks);
+    if (!cursor) return;
+    const data = packPatches(patches, origin);
+    if (!makeRoom(cache, alertId, data.length)) return;
+    const chunk = {...cursor, after, origin, data};
+    writeStored(chunks, `${after}-${cursor.seq}`, chunk);
+    savedSeq = cursor.seq;
+    unsaved = [];
+  }
+
+  return {
+    picture,
+    save(latest, origin) {
+      try {
+        writeStored(storage, PICTURE_KEY, {...latest, seq: heldSeq()});
+        if (origin) saveTrails(origin);
+      } catch {
+        // Storage is full, and what room there is belongs to the queue.
+      }
+    },
+    clear: () => removeAll(storage),
+  };
+}

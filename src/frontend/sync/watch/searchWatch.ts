@@ -1,0 +1,182 @@
+import type {AxiosInstance} from 'axios';
+import * as v from 'valibot';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {LiveEventOf} from '../../../common/schemas/live';
+import {Search} from '../../../common/schemas/search';
+import {type Clock, SECOND_MS} from '../../../common/time';
+import type {Origin} from '../../../common/wire/patches';
+import {ApiError} from '../apiError';
+import {listenTo} from '../listenTo';
+import {oneAtATime} from '../oneAtATime';
+import type {UploadQueue} from '../queue/queue';
+import type {LiveSocket} from '../socket';
+import type {KeyValueStore} from '../storage';
+import {createHeldTrails, type TrailListener} from './heldTrails';
+import {openSearchCache} from './searchCache';
+import {applySearchEvent, type SearchEvent} from './searchEvents';
+import {createTrailFeed} from './trailFeed';
+
+/** How often a live picture is saved, and one that is not live is fetched again. */
+export const TICK_MS = 10 * SECOND_MS;
+
+export type SearchState = {
+  /** Null until loaded, and once the server refuses it. */
+  search: Search | null;
+  /** Why the last load failed. A refusal means the search is deleted, removed or closed to this user. */
+  error: ApiError | null;
+  /** Whether changes are arriving as they happen. */
+  isLive: boolean;
+  /** When the picture was last known to be current, in the server's time. */
+  updatedAt: number | null;
+  /** How much of the trails' history is here, from 0 to 1. */
+  historyProgress: number;
+};
+
+export type SearchWatch = {
+  store: StoreApi<SearchState>;
+  /** Replays the trails held, then passes on each change. */
+  onTrails(listener: TrailListener): () => void;
+  /** Fetches the search and what its trails have gained. Never rejects. */
+  refresh(): Promise<void>;
+  close(): void;
+};
+
+type WatchOptions = {
+  api: AxiosInstance;
+  socket: LiveSocket;
+  queue: UploadQueue;
+  cache: KeyValueStore;
+  now: Clock;
+};
+
+/** One search, kept current: from the cache at once, then over REST, then from the socket. */
+export function watchSearch(
+  alertId: string,
+  options: WatchOptions,
+): SearchWatch {
+  const {api, socket, queue, now} = options;
+  const closing = new AbortController();
+  const {signal} = closing;
+  const trails = createHeldTrails();
+  const cache = openSearchCache(options.cache, alertId, trails);
+  const store = createStore<SearchState>(() => ({
+    search: null,
+    error: null,
+    isLive: false,
+    updatedAt: null,
+    historyProgress: 0,
+    ...cache.picture,
+  }));
+  const feed = createTrailFeed({api, alertId, trails, signal, onVoid: reload});
+  let origin: Origin | null = null;
+  /** Events since the snapshot was asked for, which it may or may not include. */
+  let overtaking: SearchEvent[] | null = null;
+  let loadsAsked = 0;
+
+  function save() {
+    const {search, updatedAt, historyProgress} = store.getState();
+    if (search && updatedAt)
+      cache.save({search, updatedAt, historyProgress}, origin);
+  }
+
+  async function loadSnapshot() {
+    const events: SearchEvent[] = (overtaking = []);
+    try {
+      const {data} = await api.get(`/alerts/${alertId}`, {signal});
+      const search = events.reduce(applySearchEvent, v.parse(Search, data));
+      store.setState({search, error: null});
+    } finally {
+      overtaking = null;
+    }
+  }
+
+  const load = oneAtATime(async () => {
+    const asked = loadsAsked;
+    const askedAt = now();
+    try {
+      await loadSnapshot();
+      if (!store.getState().updatedAt) store.setState({updatedAt: askedAt});
+      await feed.catchUp((historyProgress, packedFrom) => {
+        origin = packedFrom;
+        store.setState({historyProgress});
+      });
+      const isLive = feed.isInStep();
+      store.setState({isLive, updatedAt: now()});
+      if (!isLive && asked === loadsAsked) socket.resubscribe(alertId);
+    } catch (thrown) {
+      if (signal.aborted) return;
+      const error = ApiError.from(thrown);
+      store.setState({error, isLive: false});
+      if (error.isRefusal) {
+        trails.reset();
+        cache.clear();
+        store.setState({search: null, updatedAt: null, historyProgress: 0});
+      }
+    }
+    save();
+  });
+
+  function refresh(): Promise<void> {
+    loadsAsked++;
+    return load();
+  }
+
+  function reload() {
+    void refresh();
+  }
+
+  function onEvent(event: SearchEvent) {
+    if (event.alertId !== alertId) return;
+    overtaking?.push(event);
+    const {search} = store.getState();
+    if (search) store.setState({search: applySearchEvent(search, event)});
+    if (event.type === 'resolved') reload();
+  }
+
+  function follow(subscription: LiveEventOf<'subscribed'> | null) {
+    feed.follow(subscription);
+    if (!subscription) store.setState({isLive: false});
+  }
+
+  const ticker = setInterval(
+    () => (store.getState().isLive ? save() : reload()),
+    TICK_MS,
+  );
+  const stops = [
+    listenTo(socket.events, {
+      participation: onEvent,
+      count: onEvent,
+      clue: onEvent,
+      alert: onEvent,
+      resolved: onEvent,
+      track: feed.receive,
+      subscribed(event) {
+        if (event.alertId !== alertId) return;
+        follow(event);
+        reload();
+      },
+      stale: event => event.alertId === alertId && reload(),
+      error: event => event.alertId === alertId && follow(null),
+      pong: () => store.getState().isLive && store.setState({updatedAt: now()}),
+    }),
+    listenTo(queue.events, {
+      clueSent: clue => onEvent({type: 'clue', alertId: clue.alertId, clue}),
+    }),
+    socket.store.subscribe(({isLive}) => isLive || follow(null)),
+    socket.subscribe(alertId),
+  ];
+  reload();
+
+  return {
+    store,
+    onTrails: trails.listen,
+    refresh,
+    close() {
+      if (signal.aborted) return;
+      closing.abort();
+      clearInterval(ticker);
+      for (const stop of stops) stop();
+      save();
+    },
+  };
+}
