@@ -1,0 +1,19 @@
+import {defineConfig} from '@playwright/test';
+import {findBrowser} from './tools/launch/browser.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // Nothing here is timed: the limits only end a test that hangs.
+  timeout: 180_000,
+  expect: {timeout: 30_000},
+  use: {
+    actionTimeout: 45_000,
+    screenshot: 'only-on-failure',
+    // Pulsing markers would keep software WebGL redrawing.
+    contextOptions: {reducedMotion: 'reduce'},
+    launchOptions: {executablePath: findBrowser()},
+  },
+});

@@ -1,0 +1,4 @@
+import {buildServer, ensureWebApp} from './bundles.js';
+
+await ensureWebApp();
+await buildServer();
