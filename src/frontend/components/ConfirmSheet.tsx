@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {defineMessages} from '../messages';
+import {Button} from './Button';
+import {ErrorText} from './ErrorText';
+import type {IconName} from './Icon';
+import {Sheet} from './Sheet';
+
+const messages = defineMessages({
+  cancel: {id: 'confirm.cancel', defaultMessage: 'Cancel'},
+});
+
+type Props = {
+  open: boolean;
+  onClose(): void;
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  busy?: boolean;
+  error?: Error | null;
+};
+
+/** Asks before something that is hard to undo. */
+export function ConfirmSheet({
+  confirmLabel,
+  onConfirm,
+  busy,
+  error,
+  ...sheet
+}: Props): ReactNode {
+  const {formatMessage} = useIntl();
+  return (
+    <Sheet {...sheet} iconColor="danger">
+      <ErrorText error={error} />
+      <Button
+        tone="danger"
+        label={confirmLabel}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button
+        variant="outlined"
+        label={formatMessage(messages.cancel)}
+        onPress={sheet.onClose}
+      />
+    </Sheet>
+  );
+}

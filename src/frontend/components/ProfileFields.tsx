@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+import type {Control} from 'react-hook-form';
+import {useIntl} from 'react-intl';
+import {TEXT_LENGTH} from '../../common/limits';
+import type {Profile} from '../../common/schemas/account';
+import {defineMessages} from '../messages';
+import {TextField} from './TextField';
+
+const messages = defineMessages({
+  name: {id: 'profile.name', defaultMessage: 'Display name'},
+  nameHint: {
+    id: 'profile.nameHint',
+    defaultMessage: 'Shown beside your alerts, trail and clues.',
+  },
+  contact: {id: 'profile.contact', defaultMessage: 'Contact (optional)'},
+  contactHint: {
+    id: 'profile.contactHint',
+    defaultMessage:
+      'A phone number or handle. The creator of a search sees it on your clues.',
+  },
+});
+
+export function ProfileFields({
+  control,
+}: {
+  control: Control<Profile>;
+}): ReactNode {
+  const {formatMessage} = useIntl();
+  return (
+    <>
+      <TextField
+        control={control}
+        name="displayName"
+        label={formatMessage(messages.name)}
+        hint={formatMessage(messages.nameHint)}
+        limit={TEXT_LENGTH.displayName.max}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <TextField
+        control={control}
+        name="contact"
+        label={formatMessage(messages.contact)}
+        hint={formatMessage(messages.contactHint)}
+        limit={TEXT_LENGTH.contact.max}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </>
+  );
+}

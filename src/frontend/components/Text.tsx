@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {Text as NativeText, type TextProps} from 'react-native';
+import {colors, textStyles, type ColorName} from '../theme';
+
+type Props = TextProps & {
+  variant?: keyof typeof textStyles;
+  color?: ColorName;
+  centered?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  ...props
+}: Props): ReactNode {
+  return (
+    <NativeText
+      {...props}
+      style={[
+        textStyles[variant],
+        {color: colors[color]},
+        centered && {textAlign: 'center'},
+        style,
+      ]}
+    />
+  );
+}
