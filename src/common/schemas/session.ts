@@ -20,3 +20,6 @@ export type SignIn = v.InferOutput<typeof SignIn>;
 
 export const Session = v.object({token: v.string(), user: User});
 export type Session = v.InferOutput<typeof Session>;
+
+/** Where a provider's sign-in ends: under the app's own scheme, or under the web app's address. */
+export const SIGNED_IN_PATH = 'app/signed-in';

@@ -1,0 +1,48 @@
+import {Rubik_500Medium} from '@expo-google-fonts/rubik/500Medium';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useFonts} from 'expo-font';
+import {StatusBar} from 'expo-status-bar';
+import {useState, type ReactNode} from 'react';
+import {IntlProvider} from 'react-intl';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {appSession} from './appSession';
+import {ClientContext} from './contexts/ClientContext';
+import {createQueryClient} from './hooks/server/queryClient';
+import {SignedIn} from './navigation/SignedIn';
+import {SignInScreen} from './screens/SignIn';
+import {HEADING_FONT} from './theme';
+
+export function App(): ReactNode {
+  const [hasFont, fontError] = useFonts({[HEADING_FONT]: Rubik_500Medium});
+  const client = useStore(appSession, ({client, isExpired}) =>
+    isExpired ? null : client,
+  );
+  if (!hasFont && !fontError) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <IntlProvider locale="en">
+            <StatusBar style="dark" />
+            <Queries key={client?.userId}>
+              <ClientContext value={client}>
+                {client ? <SignedIn /> : <SignInScreen />}
+              </ClientContext>
+            </Queries>
+          </IntlProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Keyed by account, so that nothing fetched for one is shown to the next. */
+function Queries({children}: {children: ReactNode}): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+}

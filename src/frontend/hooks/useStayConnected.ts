@@ -1,0 +1,29 @@
+import {focusManager, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useClient} from '../contexts/ClientContext';
+
+/** Opens the socket, and catches up whenever the app or the link comes back. */
+export function useStayConnected(): void {
+  const client = useClient();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    client.socket.connect();
+    void client.recorder.resume();
+    const appState = AppState.addEventListener('change', state => {
+      focusManager.setFocused(state === 'active');
+      if (state !== 'active') return;
+      client.wake();
+      void client.recorder.resume();
+    });
+    const stopWatchingLink = client.socket.store.subscribe(
+      ({isLive}, before) => {
+        if (isLive && !before.isLive) void queryClient.invalidateQueries();
+      },
+    );
+    return () => {
+      appState.remove();
+      stopWatchingLink();
+    };
+  }, [client, queryClient]);
+}

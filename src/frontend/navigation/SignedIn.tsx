@@ -1,0 +1,39 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {NavigationContainer} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {ErrorState, LoadingState} from '../components/ScreenState';
+import {useAccountQuery} from '../hooks/server/account';
+import {useAreaQuery} from '../hooks/server/area';
+import {useStayConnected} from '../hooks/useStayConnected';
+import {WelcomeScreen} from '../screens/Welcome';
+import {linking} from './linking';
+import {navigationRef} from './navigationRef';
+import {navigationTheme} from './navigationTheme';
+import {Screens} from './Screens';
+
+/** The navigator mounts last, so a link that was opened before Sign-in is still followed. */
+export function SignedIn(): ReactNode {
+  const account = useAccountQuery();
+  useStayConnected();
+  // Whichever screen is open, the server must know whom to notify.
+  useAreaQuery();
+
+  if (!account.data) {
+    return account.error ? (
+      <ErrorState error={account.error} onRetry={account.refetch} />
+    ) : (
+      <LoadingState />
+    );
+  }
+  if (!account.data.displayName) return <WelcomeScreen />;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}>
+      <BottomSheetModalProvider>
+        <Screens />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {Icon, type IconName} from '../components/Icon';
+import {defineMessages} from '../messages';
+import {FeedScreen} from '../screens/Feed';
+import {MyAlertsScreen} from '../screens/MyAlerts';
+import {SettingsScreen} from '../screens/Settings';
+import {colors, textStyles} from '../theme';
+import type {TabRoutes} from './routes';
+
+const titles = defineMessages({
+  Feed: {id: 'tabs.feed', defaultMessage: 'Feed'},
+  MyAlerts: {id: 'tabs.myAlerts', defaultMessage: 'My Alerts'},
+  Settings: {id: 'tabs.settings', defaultMessage: 'Settings'},
+});
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Feed: 'radar',
+  MyAlerts: 'bullhorn-outline',
+  Settings: 'cog-outline',
+};
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactNode {
+  const {formatMessage} = useIntl();
+  const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+    title: formatMessage(titles[name]),
+    headerTitleStyle: textStyles.heading,
+    headerTitleAlign: 'center',
+    tabBarAccessibilityLabel: formatMessage(titles[name]),
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarIcon: ({focused}) => (
+      <Icon name={ICONS[name]} color={focused ? 'action' : 'secondary'} />
+    ),
+  });
+  return (
+    <Tab.Navigator screenOptions={({route}) => optionsOf(route.name)}>
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="MyAlerts" component={MyAlertsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

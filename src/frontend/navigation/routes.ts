@@ -1,0 +1,30 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Feed: undefined;
+  MyAlerts: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SetArea: undefined;
+  CreateSos: undefined;
+  EditSos: {alertId: string};
+  AlertMap: {alertId: string};
+  AddClue: {alertId: string};
+  ClueList: {alertId: string};
+  ClueDetail: {alertId: string; clueId: string};
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {LoadingState} from '../../components/ScreenState';
+
+export function AddClueScreen(): ReactNode {
+  return <LoadingState />;
+}

@@ -1,0 +1,60 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
+import {ErrorText} from '../../components/ErrorText';
+import {ErrorState, LoadingState} from '../../components/ScreenState';
+import {useServerInfo} from '../../hooks/server/serverInfo';
+import {useSignIn} from '../../hooks/server/session';
+import {defineMessages} from '../../messages';
+import {serverUrl} from '../../platform/links';
+
+const messages = defineMessages({
+  google: {id: 'signIn.google', defaultMessage: 'Sign in with Google'},
+  apple: {id: 'signIn.apple', defaultMessage: 'Sign in with Apple'},
+  guest: {id: 'signIn.guest', defaultMessage: 'Continue as guest'},
+  noServer: {
+    id: 'signIn.noServer',
+    defaultMessage:
+      'This app was built without a server address (EXPO_PUBLIC_SERVER_URL).',
+  },
+  noWay: {
+    id: 'signIn.noWay',
+    defaultMessage:
+      'Nobody can sign in from here yet. Whoever runs this server must set up Google, Apple or guest sign-in.',
+  },
+});
+
+export function SignInButtons(): ReactNode {
+  const {formatMessage} = useIntl();
+  const {data: server, error, refetch} = useServerInfo();
+  const signIn = useSignIn();
+
+  if (!serverUrl)
+    return <ErrorText error={{message: formatMessage(messages.noServer)}} />;
+  if (!server)
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <LoadingState />
+    );
+  if (server.signIn.length === 0)
+    return <ErrorText error={{message: formatMessage(messages.noWay)}} />;
+  return (
+    <>
+      <ErrorText error={signIn.error} />
+      {server.signIn.map(way => (
+        <Button
+          key={way}
+          label={formatMessage(messages[way])}
+          icon={way === 'guest' ? undefined : way}
+          variant={
+            way === 'guest' && server.signIn.length > 1 ? 'outlined' : 'filled'
+          }
+          busy={signIn.isPending && signIn.variables === way}
+          disabled={signIn.isPending}
+          onPress={() => signIn.mutate(way)}
+        />
+      ))}
+    </>
+  );
+}
