@@ -28,6 +28,7 @@ export function createChance(seed: number): Chance {
         items[0] as (typeof items)[number],
       );
     },
-    fork: () => createChance(random()),
+    // Seeded with a plain draw, the fork would be this same stream, one draw on.
+    fork: () => createChance(Math.sqrt(random())),
   };
 }
