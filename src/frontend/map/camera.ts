@@ -7,7 +7,7 @@ export type Camera = LatLon & {zoom: number};
 export type Insets = {top: number; bottom: number};
 export type Viewport = Insets & {width: number; height: number};
 
-export const MAX_ZOOM = 20;
+export const MAX_ZOOM = 19;
 export const WORLD: Camera = {lat: 20, lon: 0, zoom: 0};
 
 /** Both renderers draw the world 512 points wide at zoom 0. */
