@@ -14,6 +14,8 @@ export const WORLD: Camera = {lat: 20, lon: 0, zoom: 0};
 const WORLD_POINTS = 512;
 const FIT_MARGIN = 14;
 const SMALLEST_FIT = 120;
+/** Distances are written to the nearest 10 m. */
+const SHORTEST_SCALE_M = 10;
 
 export function metresPerPoint({lat, zoom}: Omit<Camera, 'lon'>): number {
   const parallelM = 360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
@@ -43,7 +45,7 @@ export function scaleFor(
   maxWidth: number,
 ): {metres: number; width: number} {
   const perPoint = metresPerPoint(camera);
-  const most = perPoint * maxWidth;
+  const most = Math.max(perPoint * maxWidth, SHORTEST_SCALE_M);
   const power = 10 ** Math.floor(Math.log10(most));
   const metres = power * ([5, 2].find(step => step * power <= most) ?? 1);
   return {metres, width: Math.round(metres / perPoint)};
