@@ -1,0 +1,60 @@
+import {createHash, randomBytes} from 'node:crypto';
+import type {IncomingHttpHeaders} from 'node:http';
+import plugin from 'fastify-plugin';
+import type {Tx} from '../db/store';
+import type {SessionRow, UserRow} from '../db/tables';
+import {Refusal} from '../http/refusal';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    user: UserRow;
+    session: Pick<SessionRow, 'tokenHash' | 'expiresAt'>;
+  }
+}
+
+function hashOf(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+/** Gives the new session's token, which is stored only as a hash. */
+export async function startSession(
+  {db, now}: Tx,
+  userId: string,
+  expiresAt: number | null,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({tokenHash: hashOf(token), userId, createdAt: now, expiresAt})
+    .execute();
+  return token;
+}
+
+/** A browser cannot set a header on a socket, so it offers the token as a subprotocol. */
+function tokenOf(headers: IncomingHttpHeaders): string {
+  const match =
+    headers.authorization?.match(/^bearer (\S+)$/i) ??
+    headers['sec-websocket-protocol']?.match(/^bearer, *(\S+)$/);
+  return match?.[1] ?? '';
+}
+
+/** Guards the routes of the scope it is registered in, and sets `request.user`. */
+export const requireSession = plugin(async app => {
+  app.decorateRequest('user');
+  app.decorateRequest('session');
+  app.addHook('onRequest', async request => {
+    const tokenHash = hashOf(tokenOf(request.headers));
+    const row = await app.store.db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .selectAll('users')
+      .select('expiresAt')
+      .where('tokenHash', '=', tokenHash)
+      .executeTakeFirst();
+    if (!row || (row.expiresAt ?? Infinity) <= app.store.now()) {
+      throw new Refusal('unauthorized', 'Please sign in again.');
+    }
+    request.user = row;
+    request.session = {tokenHash, expiresAt: row.expiresAt};
+  });
+});

@@ -1,0 +1,75 @@
+import {sql, type Expression, type SqlBool} from 'kysely';
+import {ENDED_GRACE_MS} from '../../common/limits';
+import {searchNotFound} from '../db/locks';
+import type {AlertRow, Db} from '../db/tables';
+import {Refusal} from '../http/refusal';
+import {readViewer, type Viewer} from './viewer';
+
+export type OpenSearch = {alert: AlertRow; viewer: Viewer};
+
+/** Of a row of `alerts`: this user has reported it or blocked its creator. */
+export function isHiddenBy(userId: string | Expression<string>) {
+  return sql<SqlBool>`(
+    exists (select 1 from blocks
+      where "blockerId" = ${userId} and "blockedId" = alerts."creatorId")
+    or exists (select 1 from reports
+      where "reporterId" = ${userId} and "targetType" = 'alert' and "targetId" = alerts.id))`;
+}
+
+/** Of a row of `alerts`: this user takes part, or once did. */
+export function isJoinedBy(userId: string) {
+  return sql<SqlBool>`exists (select 1 from participations
+    where "userId" = ${userId} and "alertId" = alerts.id)`;
+}
+
+function isPastGrace({resolvedAt}: AlertRow, now: number): boolean {
+  return resolvedAt !== null && now - resolvedAt >= ENDED_GRACE_MS;
+}
+
+/** The one test of whether a user may look at a search. Refuses if not. */
+export async function openSearch(
+  db: Db,
+  alertId: string,
+  userId: string,
+  now: number,
+): Promise<OpenSearch> {
+  const alert = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .select(isJoinedBy(userId).as('joined'))
+    .where('id', '=', alertId)
+    .where(eb => eb.not(isHiddenBy(userId)))
+    .executeTakeFirst();
+  if (!alert) throw searchNotFound();
+  if (alert.status === 'removed') {
+    throw new Refusal(
+      'search_removed',
+      'This alert was hidden after several people reported it.',
+    );
+  }
+  const isInsider = alert.joined || alert.creatorId === userId;
+  if (!isInsider && isPastGrace(alert, now)) throw searchNotFound();
+  return {alert, viewer: await readViewer(db, userId)};
+}
+
+export function requireCreator(alert: AlertRow, userId: string): void {
+  if (alert.creatorId !== userId) {
+    throw new Refusal(
+      'forbidden',
+      'Only the person who raised this alert can do that.',
+    );
+  }
+}
+
+export function searchEnded(): Refusal {
+  return new Refusal('search_ended', 'This search has ended.');
+}
+
+/** Whether the search still stores something that was recorded at `at`. */
+export function acceptsRecord(
+  alert: AlertRow,
+  at: number,
+  now: number,
+): boolean {
+  return at < (alert.resolvedAt ?? Infinity) && !isPastGrace(alert, now);
+}

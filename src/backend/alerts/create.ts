@@ -1,0 +1,59 @@
+import {nanoid} from 'nanoid';
+import {MAX_OPEN_ALERTS} from '../../common/limits';
+import type {NewAlert} from '../../common/schemas/alert';
+import {cellOf} from '../db/cells';
+import {lockUser} from '../db/locks';
+import type {Tx} from '../db/store';
+import {Refusal} from '../http/refusal';
+import {requireOwnPhoto} from '../media/attach';
+import {notifyNearby} from '../notifications/nearby';
+import {newEpoch} from './epochs';
+
+/** Gives the alert's id. Repeating the call with that id changes nothing. */
+export async function createAlert(
+  tx: Tx,
+  creatorId: string,
+  {id = nanoid(), ...fields}: NewAlert,
+): Promise<string> {
+  const {db, now} = tx;
+  await lockUser(tx, creatorId);
+  const existing = await db
+    .selectFrom('alerts')
+    .select('creatorId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (existing?.creatorId === creatorId) return id;
+  if (existing) throw new Refusal('id_taken', 'That id is already in use.');
+
+  const open = await db
+    .selectFrom('alerts')
+    .select('id')
+    .where('creatorId', '=', creatorId)
+    .where('status', '=', 'open')
+    .execute();
+  if (open.length >= MAX_OPEN_ALERTS) {
+    throw new Refusal(
+      'too_many_open_alerts',
+      `You already have ${MAX_OPEN_ALERTS} open alerts. Resolve one before raising another.`,
+    );
+  }
+  await requireOwnPhoto(db, fields.photoRef, creatorId);
+
+  const alert = await db
+    .insertInto('alerts')
+    .values({
+      ...fields,
+      id,
+      creatorId,
+      cell: cellOf(fields),
+      status: 'open',
+      createdAt: now,
+      originLat: fields.lat,
+      originLon: fields.lon,
+      epoch: newEpoch(),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await notifyNearby(tx, alert);
+  return id;
+}

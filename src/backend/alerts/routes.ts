@@ -1,0 +1,141 @@
+import * as v from 'valibot';
+import {
+  Alert,
+  AlertEdit,
+  AlertList,
+  NewAlert,
+} from '../../common/schemas/alert';
+import {Lat, Lon, wholeMetres} from '../../common/schemas/fields';
+import {Search} from '../../common/schemas/search';
+import {readClues} from '../clues/readClues';
+import {lockAlert} from '../db/locks';
+import {IdParams, queryNumber, type Routes} from '../http/validation';
+import {
+  presentParticipation,
+  selectParticipations,
+} from '../tracking/participations';
+import {openSearch, requireCreator} from './access';
+import {createAlert} from './create';
+import {editAlert} from './edit';
+import {endSearch} from './ending';
+import {readFeed} from './feed';
+import {presentAlert, readAlert, selectAlerts} from './present';
+import {plainViewer, seesPerson} from './viewer';
+
+const FeedQuery = v.partial(
+  v.object({
+    lat: queryNumber(Lat),
+    lon: queryNumber(Lon),
+    radius: queryNumber(wholeMetres('The radius', {min: 0, max: 100_000})),
+  }),
+);
+
+export const alertRoutes: Routes = async app => {
+  const {db, now, write} = app.store;
+
+  app.get(
+    '/alerts',
+    {
+      schema: {
+        summary: 'The Feed; by default, around the account’s coarse position',
+        querystring: FeedQuery,
+        response: {200: AlertList},
+      },
+    },
+    ({user, query}) => {
+      const {
+        lat = user.lastCoarseLat,
+        lon = user.lastCoarseLon,
+        radius = user.notifyRadiusM,
+      } = query;
+      const place = lat === null || lon === null ? null : {lat, lon};
+      return readFeed(db, user.id, place, radius, now());
+    },
+  );
+
+  app.get(
+    '/account/alerts',
+    {
+      schema: {
+        summary: 'The user’s own alerts in every state, newest first',
+        response: {200: AlertList},
+      },
+    },
+    async ({user}) => {
+      const own = await selectAlerts(db)
+        .where('creatorId', '=', user.id)
+        .orderBy('alerts.createdAt', 'desc')
+        .execute();
+      const viewer = plainViewer(user.id);
+      return {alerts: own.map(alert => presentAlert(alert, viewer))};
+    },
+  );
+
+  app.post(
+    '/alerts',
+    {schema: {summary: 'Raise an SOS', body: NewAlert, response: {200: Alert}}},
+    ({user, body}) =>
+      write(async tx => {
+        const id = await createAlert(tx, user.id, body);
+        return presentAlert(await readAlert(tx.db, id), plainViewer(user.id));
+      }),
+  );
+
+  app.get(
+    '/alerts/:id',
+    {
+      schema: {
+        summary: 'Everything on a search’s map except its trails',
+        params: IdParams,
+        response: {200: Search},
+      },
+    },
+    async ({user, params: {id}}) => {
+      const {viewer} = await openSearch(db, id, user.id, now());
+      const alert = presentAlert(await readAlert(db, id), viewer);
+      const everyone = await selectParticipations(db, id).execute();
+      return {
+        alert,
+        participations: everyone
+          .filter(({userId}) => seesPerson(viewer, userId))
+          .map(presentParticipation),
+        clues: (await readClues(db, id))(viewer),
+        searcherCount: alert.searcherCount,
+      };
+    },
+  );
+
+  app.patch(
+    '/alerts/:id',
+    {
+      schema: {
+        summary: 'Edit or resolve an alert (its creator only)',
+        params: IdParams,
+        body: AlertEdit,
+        response: {200: Alert},
+      },
+    },
+    ({user, params: {id}, body}) =>
+      write(async tx => {
+        await editAlert(tx, id, user.id, body);
+        return presentAlert(await readAlert(tx.db, id), plainViewer(user.id));
+      }),
+  );
+
+  app.delete(
+    '/alerts/:id',
+    {
+      schema: {
+        summary: 'Delete an alert with its clues and tracks (its creator only)',
+        params: IdParams,
+      },
+    },
+    async ({user, params: {id}}, reply) => {
+      await write(async tx => {
+        requireCreator(await lockAlert(tx, id), user.id);
+        await endSearch(tx, id, 'deleted');
+      });
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+
+const PORT_MESSAGE = 'must be a number from 0 to 65535';
+
+const Port = v.pipe(
+  v.string(),
+  v.digits(PORT_MESSAGE),
+  v.transform(Number),
+  v.maxValue(65_535, PORT_MESSAGE),
+);
+
+const WebAddress = v.pipe(
+  v.string(),
+  v.url('must be an address like https://example.org'),
+  v.regex(/^https?:/, 'must start with http:// or https://'),
+);
+
+const Settings = v.object({
+  PORT: v.optional(Port, '8080'),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  DATA_DIR: v.optional(v.string(), 'data'),
+  DATABASE_URL: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    ),
+  ),
+  PUBLIC_URL: v.optional(
+    v.pipe(
+      WebAddress,
+      v.transform(url => url.replace(/\/+$/, '')),
+    ),
+  ),
+  GUEST_SIGN_IN: v.optional(
+    v.pipe(v.string(), v.parseBoolean(undefined, 'must be true or false')),
+  ),
+  MAPBOX_TOKEN: v.optional(
+    v.pipe(v.string(), v.startsWith('pk.', 'must be a public token (pk.…)')),
+  ),
+  MAP_STYLE_URL: v.optional(WebAddress),
+  WEB_DIR: v.optional(v.string(), 'dist/web'),
+  LOG_LEVEL: v.optional(
+    v.picklist(
+      ['silent', 'error', 'warn', 'info', 'debug'],
+      'must be silent, error, warn, info or debug',
+    ),
+    'warn',
+  ),
+});
+
+export type Config = v.InferOutput<typeof Settings>;
+
+/** An empty setting counts as unset. Throws, naming each one that is wrong. */
+export function readConfig(env: Record<string, string | undefined>): Config {
+  const given = Object.entries(env).filter(([, value]) => value);
+  const result = v.safeParse(Settings, Object.fromEntries(given), {
+    abortPipeEarly: true,
+  });
+  if (result.success) return result.output;
+  throw new Error(
+    result.issues
+      .map(issue => `${v.getDotPath(issue)} ${issue.message}.`)
+      .join('\n'),
+  );
+}

@@ -1,0 +1,69 @@
+import type {Database} from 'better-sqlite3';
+import type {Signal} from '../live/signals';
+import type {Engine, Work} from './engine';
+import type {Db} from './tables';
+
+type Job = {
+  work: Work<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+};
+
+/**
+ * Writes that arrive in one turn of the event loop share a commit, and so one
+ * wait for the disk. Each has a savepoint, so a refusal undoes only its own.
+ */
+export function groupCommits(
+  db: Db,
+  database: Database,
+  hear: (signal: Signal) => void,
+): Engine['transact'] {
+  const waiting: Job[] = [];
+
+  /** Gives what to do once the group has been committed. */
+  async function attempt(job: Job, connection: Db): Promise<() => void> {
+    const signals: Signal[] = [];
+    database.exec('savepoint job');
+    try {
+      const result = await job.work(connection, signals);
+      database.exec('release job');
+      return () => {
+        job.resolve(result);
+        signals.forEach(hear);
+      };
+    } catch (error) {
+      // A full disk rolls back the whole group.
+      if (!database.inTransaction) throw error;
+      database.exec('rollback to job; release job');
+      return () => job.reject(error);
+    }
+  }
+
+  async function commit(jobs: Job[], connection: Db) {
+    database.exec('begin immediate');
+    try {
+      const outcomes = [];
+      for (const job of jobs) outcomes.push(await attempt(job, connection));
+      database.exec('commit');
+      return outcomes;
+    } finally {
+      if (database.inTransaction) database.exec('rollback');
+    }
+  }
+
+  function commitWaiting() {
+    const jobs = waiting.splice(0);
+    db.connection()
+      .execute(connection => commit(jobs, connection))
+      .then(
+        outcomes => outcomes.forEach(settle => settle()),
+        error => jobs.forEach(job => job.reject(error)),
+      );
+  }
+
+  return work =>
+    new Promise((resolve, reject) => {
+      if (waiting.length === 0) setImmediate(commitWaiting);
+      waiting.push({work, resolve, reject});
+    });
+}

@@ -1,0 +1,19 @@
+import {Migrator} from 'kysely';
+import type {Engine} from './engine';
+import {initial} from './migrations/001-initial';
+
+/** Add to the end. A migration that has been released never changes. */
+const MIGRATIONS = {'001-initial': initial};
+
+export async function migrate({db, blobType}: Engine): Promise<void> {
+  const getMigrations = async () =>
+    Object.fromEntries(
+      Object.entries(MIGRATIONS).map(([name, up]) => [
+        name,
+        {up: (tx: Parameters<typeof up>[0]) => up(tx, blobType)},
+      ]),
+    );
+  const migrator = new Migrator({db, provider: {getMigrations}});
+  const {error} = await migrator.migrateToLatest();
+  if (error) throw error;
+}

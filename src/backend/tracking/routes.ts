@@ -1,0 +1,88 @@
+import * as v from 'valibot';
+import {Count} from '../../common/schemas/fields';
+import {
+  Join,
+  Leave,
+  Participation,
+  TrackPage,
+  TrackReceipt,
+  TrackUpload,
+} from '../../common/schemas/tracking';
+import {openSearch} from '../alerts/access';
+import {epochOf} from '../alerts/epochs';
+import {IdParams, queryNumber, type Routes} from '../http/validation';
+import {readTrackPage} from './history';
+import {joinSearch} from './join';
+import {leaveSearch} from './leave';
+import {presentParticipation} from './participations';
+import {startSweeping} from './sweep';
+import {storePoints} from './upload';
+
+const CursorQuery = v.partial(
+  v.object({epoch: v.string(), seq: queryNumber(Count)}),
+);
+
+export const trackingRoutes: Routes = async app => {
+  const {db, now, write} = app.store;
+  app.addHook('onClose', startSweeping(app.store, app.log));
+
+  app.post(
+    '/alerts/:id/join',
+    {
+      schema: {
+        summary: 'Join a search, leaving any other',
+        params: IdParams,
+        body: Join,
+        response: {200: Participation},
+      },
+    },
+    async ({user, params, body}) => {
+      const row = await write(tx => joinSearch(tx, params.id, user.id, body));
+      return presentParticipation({...row, displayName: user.displayName});
+    },
+  );
+
+  app.post(
+    '/alerts/:id/leave',
+    {
+      schema: {
+        summary: 'Leave a search',
+        params: IdParams,
+        body: Leave,
+        response: {200: Participation},
+      },
+    },
+    async ({user, params, body}) => {
+      const row = await write(tx => leaveSearch(tx, params.id, user.id, body));
+      return presentParticipation({...row, displayName: user.displayName});
+    },
+  );
+
+  app.post(
+    '/track',
+    {
+      schema: {
+        summary: 'Upload points of one participation, in any order',
+        body: TrackUpload,
+        response: {200: TrackReceipt},
+      },
+    },
+    ({user, body}) => write(tx => storePoints(tx, user.id, body)),
+  );
+
+  app.get(
+    '/alerts/:id/track',
+    {
+      schema: {
+        summary: 'The next page of a search’s trails after a cursor',
+        params: IdParams,
+        querystring: CursorQuery,
+        response: {200: TrackPage},
+      },
+    },
+    async ({user, params, query}) => {
+      const search = await openSearch(db, params.id, user.id, now());
+      return readTrackPage(db, search, epochOf(search.alert, user), query);
+    },
+  );
+};

@@ -1,0 +1,46 @@
+import type {FastifyBaseLogger} from 'fastify';
+import {SECOND_MS} from '../../common/time';
+import {lockAlert} from '../db/locks';
+import type {Store, Tx} from '../db/store';
+import {updateParticipation} from './participations';
+
+async function sweepSearch(tx: Tx, alertId: string) {
+  const alert = await lockAlert(tx, alertId);
+  // Read under the lock: of several nodes, only the first still finds them due.
+  const due = await tx.db
+    .selectFrom('participations')
+    .selectAll()
+    .where('alertId', '=', alertId)
+    .where('dueAt', '<=', tx.now)
+    .execute();
+  for (const row of due) await updateParticipation(tx, alert, row, {});
+}
+
+/** Applies the idle and left timers. With nobody due, it is one look at an index. */
+async function sweep({db, now, write}: Store) {
+  const due = await db
+    .selectFrom('participations')
+    .select('alertId')
+    .where('dueAt', '<=', now())
+    .execute();
+  for (const alertId of new Set(due.map(row => row.alertId))) {
+    await write(tx => sweepSearch(tx, alertId));
+  }
+}
+
+/** Sweeps once a second. Gives a way to stop. */
+export function startSweeping(
+  store: Store,
+  log: FastifyBaseLogger,
+): () => Promise<void> {
+  let running: Promise<void> | undefined;
+  const timer = setInterval(() => {
+    running ??= sweep(store)
+      .catch((error: Error) => log.error(error.stack))
+      .finally(() => (running = undefined));
+  }, SECOND_MS);
+  return async () => {
+    clearInterval(timer);
+    await running;
+  };
+}
