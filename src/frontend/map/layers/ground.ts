@@ -1,0 +1,34 @@
+import {METRES_PER_DEGREE} from '../../../common/geo';
+import {GROUND_COLOUR} from '../scene/colours';
+import type {Layer} from '../types';
+
+const TILE_PX = 512;
+const MAX_ZOOM = 24;
+
+/**
+ * A line as wide as the swath, in true metres at every zoom. It is opaque, so
+ * overlaps do not darken, and lies under the roads, so they stay readable.
+ */
+export function groundLayer(swathM: number, lat: number): Layer {
+  const worldM = 360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+  const pxAtZoom0 = (swathM * TILE_PX) / worldM;
+  return {
+    name: 'ground',
+    level: 'ground',
+    type: 'line',
+    filter: ['==', ['get', 'ground'], true],
+    layout: {'line-cap': 'round', 'line-join': 'round'},
+    paint: {
+      'line-color': GROUND_COLOUR,
+      'line-width': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        0,
+        pxAtZoom0,
+        MAX_ZOOM,
+        pxAtZoom0 * 2 ** MAX_ZOOM,
+      ],
+    },
+  };
+}

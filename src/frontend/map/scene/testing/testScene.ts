@@ -1,0 +1,92 @@
+import {PIN, START} from '../../../../common/testing/walks';
+import {toIso} from '../../../../common/time';
+import {traceFixes} from '../../../../common/tracking/trace';
+import {createScene} from '../createScene';
+
+export function participationOf(slot, fields = {}) {
+  return {
+    id: `participation-${slot}`,
+    alertId: 'alert',
+    userId: `user-${slot}`,
+    displayName: `Searcher ${slot}`,
+    slot,
+    joinedAt: toIso(START),
+    leftAt: null,
+    lastLat: null,
+    lastLon: null,
+    lastFixAt: toIso(START),
+    lastMoveAt: toIso(START),
+    state: 'active',
+    isOutside: false,
+    pointCount: 0,
+    ...fields,
+  };
+}
+
+/** A scene on a clock of its own, with ways to feed it and to read what it would draw. */
+export function startScene({people = 1, viewerId = 'viewer', ...fields} = {}) {
+  const clock = {now: START};
+  const search = {
+    alert: {
+      ...PIN,
+      radiusM: 500,
+      category: 'pet',
+      status: 'open',
+      resolvedAt: null,
+      ...fields,
+    },
+    participations: Array.from({length: people}, (_, i) => participationOf(i)),
+  };
+  const scene = createScene({...search, viewerId, now: () => clock.now});
+  scene.setSearch(search);
+
+  const overlays = (prefix = '') =>
+    scene.overlays.getState().filter(({id}) => id.match(`^(${prefix})`));
+  const features = prefix =>
+    overlays(prefix).flatMap(({data}) => data.getState().features);
+
+  return {
+    scene,
+    clock,
+    overlays,
+    features,
+    lines: () => features('history|tails|arrivals'),
+    summary: () => scene.summary.getState(),
+
+    edit({participations = search.participations, ...changes}) {
+      search.alert = {...search.alert, ...changes};
+      search.participations = participations;
+      scene.setSearch(search);
+    },
+
+    /** Sends all of a participation's fixes, as the server would judge them. */
+    walk(slot, fixes) {
+      scene.apply([{slot, from: 0, points: traceFixes(fixes).points}]);
+      clock.now = Math.max(clock.now, fixes.at(-1).at);
+    },
+
+    /** Runs so many updates, a second apart. */
+    run(seconds = 1) {
+      for (let second = 0; second < seconds; second++) {
+        clock.now += 1000;
+        scene.update();
+        while (scene.catchUp());
+      }
+    },
+  };
+}
+
+/** Each drawn segment once, as text, so that two drawings can be compared. */
+export function segmentsOf(features) {
+  const segments = features.flatMap(({geometry, properties}) =>
+    geometry.coordinates.flatMap(line =>
+      line
+        .slice(1)
+        .map(
+          (end, i) =>
+            `${properties.userId} ${properties.ground} ${line[i]} ${end}`,
+        ),
+    ),
+  );
+  return [...new Set(segments)].sort();
+}

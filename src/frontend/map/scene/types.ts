@@ -1,0 +1,49 @@
+import type {Alert} from '../../../common/schemas/alert';
+import type {Participation} from '../../../common/schemas/tracking';
+import type {TrailPatch} from '../../../common/wire/patches';
+import type {Overlay, Watchable} from '../types';
+import type {FigureValues} from './figures';
+import type {View} from './markers';
+import type {Person} from './people';
+import type {OwnTrail} from './roster';
+import type {TimeWindow} from './timeWindow';
+
+export type SceneAlert = Pick<
+  Alert,
+  'lat' | 'lon' | 'radiusM' | 'category' | 'status' | 'resolvedAt'
+>;
+
+export type SceneSummary = FigureValues & {
+  people: Person[];
+  trailsDrawn: number;
+  /** People with a trail in the time window, drawn or not. */
+  trailsTotal: number;
+};
+
+/** What the user chooses shows at once. Data shows at the next `update`. */
+export type Scene = {
+  overlays: Watchable<Overlay[]>;
+  summary: Watchable<SceneSummary>;
+
+  setSearch(search: {
+    alert: SceneAlert;
+    participations: readonly Participation[];
+  }): void;
+  apply(patches: readonly TrailPatch[]): void;
+  /** Forgets every patch. */
+  reset(): void;
+  setOwnTrail(own: OwnTrail): void;
+
+  setWindow(window: TimeWindow): void;
+  select(userId: string | null): void;
+  setReducedMotion(isReduced: boolean): void;
+  /** What the camera shows. It decides how many frames a glide is worth. */
+  setView(view: View): void;
+
+  // `runScene` calls these three.
+  update(): void;
+  /** Moves gliding markers between updates. */
+  animate(): void;
+  /** Counts another slice of a long history. Returns whether more is left. */
+  catchUp(): boolean;
+};
