@@ -19,3 +19,15 @@ export type ScriptedSearch = {
   raisedAt: number;
   scripts: Script[];
 };
+
+/** Gives a function that takes the steps that are due by a time and were not taken before. */
+export function stepsOf(script: Script): (until: number) => Step[] {
+  let next = script.next();
+  return until => {
+    const steps: Step[] = [];
+    for (; !next.done && next.value.at <= until; next = script.next()) {
+      steps.push(next.value);
+    }
+    return steps;
+  };
+}

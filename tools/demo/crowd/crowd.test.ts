@@ -4,11 +4,11 @@ import {START} from '../../../src/common/testing/walks';
 import {HOUR_MS, MINUTE_MS} from '../../../src/common/time';
 import {MAX_STEP} from '../../../src/common/tracking/trace';
 import {streetNetwork} from '../streets/network';
-import {stepsUntil} from '../testing/steps';
+import {stepsOf} from '../script';
 import {crowdSearch} from './crowd';
 
 const walksOf = (search, until = START) =>
-  search.scripts.map(script => stepsUntil(script, until));
+  search.scripts.map(script => stepsOf(script)(until));
 const readingsOf = steps => steps.flatMap(step => step.reading ?? []);
 
 test('the same seed gives the same crowd, and another seed another', () => {

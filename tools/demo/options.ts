@@ -1,0 +1,46 @@
+import {parseArgs} from 'node:util';
+
+const SEARCHERS = {usual: 80, most: 1000};
+
+export const USAGE = `Usage: npm run demo -- [--searchers N] [--blank]
+       npm run demo -- FILE.gpx… [--blank]
+
+  --searchers N  simulated searchers, 1 to ${SEARCHERS.most} (default ${SEARCHERS.usual})
+  --blank        no base map
+  FILE.gpx…      replay these recordings instead, one searcher for each track`;
+
+export type Options = {
+  files: string[];
+  searchers: number;
+  blank: boolean;
+  help: boolean;
+};
+
+/** Throws an error whose message is fit to show. */
+export function readOptions(args: string[]): Options {
+  const {values, positionals: files} = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      searchers: {type: 'string'},
+      blank: {type: 'boolean', default: false},
+      help: {type: 'boolean', short: 'h', default: false},
+    },
+  });
+  if (files.length > 0 && values.searchers !== undefined) {
+    throw new Error(
+      '--searchers cannot be used with files: each track is one searcher.',
+    );
+  }
+  const searchers = Number(values.searchers ?? SEARCHERS.usual);
+  if (
+    !Number.isInteger(searchers) ||
+    searchers < 1 ||
+    searchers > SEARCHERS.most
+  ) {
+    throw new Error(
+      `--searchers must be a whole number from 1 to ${SEARCHERS.most}, not "${values.searchers}".`,
+    );
+  }
+  return {files, searchers, blank: values.blank, help: values.help};
+}
