@@ -15,8 +15,10 @@ import {holdInOneTab} from './tabLock';
 const SILENCE_MS = 10 * SECOND_MS;
 const FRESH = {enableHighAccuracy: true, maximumAge: 0};
 
-/** Safari says `prompt` even after an answer, so the last answer is remembered. */
-let answer: 'ready' | 'denied' | null = null;
+/** Safari says `prompt` even after a yes, so a yes is remembered. */
+let wasAllowed = false;
+/** Whether the browser has said that it has no way to find a position. */
+let isUnavailable = false;
 
 function position(
   options: PositionOptions,
@@ -73,25 +75,33 @@ export const deviceLocation: LocationSource = {
   },
 };
 
-/** Never prompts. */
-export async function checkLocationAccess(): Promise<LocationAccess> {
-  if (!window.isSecureContext || !navigator.geolocation) return 'noGps';
+async function checkPermission(): Promise<LocationAccess> {
+  if (!window.isSecureContext) return 'insecure';
+  if (!navigator.geolocation) return 'noGps';
   const permission = await navigator.permissions
     ?.query({name: 'geolocation'})
     .catch(() => null);
-  if (permission?.state === 'granted') return 'ready';
   if (permission?.state === 'denied') return 'denied';
-  return answer === 'ready' ? 'ready' : 'unasked';
+  return permission?.state === 'granted' || wasAllowed ? 'ready' : 'unasked';
+}
+
+/** Never prompts. */
+export async function checkLocationAccess(): Promise<LocationAccess> {
+  const access = await checkPermission();
+  if (access !== 'ready' || !isUnavailable || release) return access;
+  // For the next check: location may have been switched on since.
+  void getCurrentPlace();
+  return 'noGps';
 }
 
 /** Waits for the answer to the prompt, but not for a fix. */
 export async function askForLocationAccess(): Promise<LocationAccess> {
-  const access = await checkLocationAccess();
-  if (access !== 'unasked') return access;
-  const found = await position({timeout: 1, maximumAge: Infinity});
-  const isDenied = 'code' in found && found.code === found.PERMISSION_DENIED;
-  answer = isDenied ? 'denied' : 'ready';
-  return answer;
+  if ((await checkPermission()) === 'unasked') {
+    const found = await position({timeout: 1, maximumAge: Infinity});
+    wasAllowed = !('code' in found) || found.code !== found.PERMISSION_DENIED;
+    if (!wasAllowed) return 'denied';
+  }
+  return checkLocationAccess();
 }
 
 /** A page cannot open the browser's settings. */
@@ -99,8 +109,9 @@ export const openLocationSettings = null;
 
 /** Never prompts. Null without permission, or if no position comes in time. */
 export async function getCurrentPlace(): Promise<LatLon | null> {
-  if ((await checkLocationAccess()) !== 'ready') return null;
+  if ((await checkPermission()) !== 'ready') return null;
   const found = await position({...FRESH, maximumAge: MINUTE_MS});
+  isUnavailable = 'code' in found && found.code === found.POSITION_UNAVAILABLE;
   return 'coords' in found ? toPlace(found) : null;
 }
 

@@ -45,10 +45,9 @@ export class History {
     return this.find(alertId).privateCircles;
   }
 
-  addLeg(alertId: string, participationId: string): void {
-    const joined = this.find(alertId);
-    joined.participationIds.push(participationId);
-    this.put(joined);
+  addLeg(alertId: string, id: string, privateCircles: Zone[]): void {
+    const participationIds = [...this.find(alertId).participationIds, id];
+    this.put({alertId, participationIds, privateCircles});
     for (const old of this.all().slice(SEARCHES_KEPT)) this.forget(old.alertId);
   }
 

@@ -13,10 +13,15 @@ export type LocationSource = {
 };
 
 /** Why a device cannot be tracked. Each has its own way out. */
-export type Obstacle = 'denied' | 'approximate' | 'switchedOff' | 'noGps';
+export type Obstacle =
+  'denied' | 'approximate' | 'switchedOff' | 'noGps' | 'insecure';
 
 /** `unasked`: the system's permission prompt can still be shown. */
 export type LocationAccess = 'ready' | 'unasked' | Obstacle;
+
+export function isObstacle(access: LocationAccess): access is Obstacle {
+  return access !== 'ready' && access !== 'unasked';
+}
 
 type Position = {
   coords: {latitude: number; longitude: number; accuracy: number | null};

@@ -42,7 +42,7 @@ export function isPrivacyAChoice(zone: Zone, start: LatLon | null): boolean {
 }
 
 /** Adds a circle that holds the 150 m around `place`, wherever within `errorM` it truly is. */
-export function withCircleAround(
+function withCircleAround(
   circles: Zone[],
   {lat, lon}: LatLon,
   errorM = 0,
@@ -52,6 +52,15 @@ export function withCircleAround(
     circle => distanceM(circle, added) + added.radiusM <= circle.radiusM,
   );
   return isCovered ? circles : [...circles, added];
+}
+
+/** `kept` are the circles of earlier Joins: a home stays private on a rejoin anywhere. */
+export function startPrivacy(kept: Zone[], around?: LatLon | 'here'): Privacy {
+  if (!around) return {circles: kept, locating: null};
+  return {
+    circles: around === 'here' ? kept : withCircleAround(kept, around),
+    locating: {firstFixAt: null},
+  };
 }
 
 /** Joining never waits for a fix, so the first readings say where the start is. */

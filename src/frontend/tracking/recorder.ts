@@ -1,52 +1,24 @@
-import type {AxiosInstance} from 'axios';
 import {EventEmitter} from 'eventemitter3';
 import {nanoid} from 'nanoid';
-import * as v from 'valibot';
-import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {LatLon} from '../../common/geo';
 import type {Alert} from '../../common/schemas/alert';
-import type {Fix, Reading} from '../../common/tracking/fix';
+import type {Reading} from '../../common/tracking/fix';
 import type {TrailPoint} from '../../common/tracking/trace';
 import type {Zone} from '../../common/zone';
-import {
-  folderOf,
-  readStored,
-  writeStored,
-  type KeyValueStore,
-} from '../sync/storage';
+import {folderOf, type KeyValueStore} from '../sync/storage';
+import type {Ending, EndReason} from './ending';
 import {History} from './history';
 import type {LocationSource} from './locationSource';
-import {withCircleAround} from './privacy';
+import {startPrivacy} from './privacy';
+import {createRecorderStore, type RecorderStore} from './recorderStore';
 import {
   applyReading,
-  Recording,
   startRecording,
   withGapUntil,
+  type Recording,
 } from './recording';
+import {followSearch, type NewsSources, type SearchNews} from './searchNews';
 import {isStillSearchingDue, isWeakGpsWarningDue} from './status';
-
-/** Why tracking stopped without the searcher's asking, kept until they have seen it. */
-const Ending = v.object({
-  alertId: v.string(),
-  title: v.string(),
-  reason: v.picklist([
-    'found',
-    'cancelled',
-    'ended',
-    'removed',
-    'deleted',
-    'elsewhere',
-    'refused',
-  ]),
-});
-export type Ending = v.InferOutput<typeof Ending>;
-
-export type RecorderState = {
-  recording: Recording | null;
-  ending: Ending | null;
-  /** What keeps a recording from being fed or saved. */
-  fault: 'location' | 'storage' | null;
-};
 
 type RecorderEvents = {
   /** `ownTrail` of this search has changed. */
@@ -63,21 +35,7 @@ export type JoinRequest = {
   privateAround?: LatLon | 'here';
 };
 
-export type RecorderParts = {
-  api: AxiosInstance;
-  queue: {
-    addJoin(join: {id: string; alertId: string; at: number}): void;
-    addFix(participationId: string, fix: Fix): void;
-    addLeave(leave: {
-      alertId: string;
-      participationId: string;
-      at: number;
-    }): void;
-    flush(): Promise<unknown>;
-    flushIfDue(): Promise<unknown>;
-  };
-  clock: {now(): number; correct(deviceMs: number): number};
-  socket: unknown;
+type RecorderParts = NewsSources & {
   /** This account's own. */
   storage: KeyValueStore;
   location: LocationSource;
@@ -88,89 +46,83 @@ export type RecorderParts = {
  * starts from what is saved, so that a restart or a second tab carries on from there.
  */
 export class Recorder {
-  readonly store: StoreApi<RecorderState>;
+  readonly store: RecorderStore;
   readonly events = new EventEmitter<RecorderEvents>();
-  private readonly storage: KeyValueStore;
   private readonly history: History;
+  private readonly news: SearchNews;
+  private locationChange = Promise.resolve();
 
   constructor(private readonly parts: RecorderParts) {
-    this.storage = folderOf(parts.storage, 'recorder');
+    this.store = createRecorderStore(folderOf(parts.storage, 'recorder'));
     this.history = new History(folderOf(parts.storage, 'trails'));
-    this.store = createStore<RecorderState>(() => ({
-      recording: this.saved(),
-      ending: readStored(this.storage, 'ending', Ending) ?? null,
-      fault: null,
-    }));
+    this.news = followSearch(parts, {
+      recording: () => this.saved(),
+      onAlert: alert => this.followAlert(alert),
+      onEnd: (alertId, reason) => this.end(alertId, reason),
+    });
   }
 
   /** Needs no network and no fix. Joining another search leaves the first. */
   async join({alert, privateAround}: JoinRequest): Promise<void> {
     const {queue, clock} = this.parts;
-    const current = this.saved();
-    if (current?.alertId === alert.id) return this.resume();
-    if (current) this.queueLeave(current);
+    if (this.saved()?.alertId === alert.id) return this.resume();
+    this.queueLeave();
 
     const kept = this.history.privateCircles(alert.id);
-    const isKnown = privateAround && privateAround !== 'here';
-    const recording = startRecording(alert, nanoid(), clock.now(), {
-      circles: isKnown ? withCircleAround(kept, privateAround) : kept,
-      locating: privateAround ? {firstFixAt: null} : null,
-    });
+    const privacy = startPrivacy(kept, privateAround);
+    const recording = startRecording(alert, nanoid(), clock.now(), privacy);
     const {alertId, participationId, joinedAt} = recording;
-    this.history.addLeg(alertId, participationId);
-    this.history.keepPrivate(alertId, recording.privacy.circles);
+    this.history.addLeg(alertId, participationId, privacy.circles);
     queue.addJoin({id: participationId, alertId, at: joinedAt});
-    this.save(recording);
-    this.dismissEnding();
+    this.store.save({recording, ending: null});
     void queue.flush();
-    await this.startLocation();
+    await this.switchLocation();
   }
 
   async leave(): Promise<void> {
-    const recording = this.saved();
-    try {
-      if (recording) this.queueLeave(recording);
-      void this.parts.queue.flush();
-    } finally {
-      await this.stop();
-    }
+    this.queueLeave();
+    this.store.save({recording: null});
+    void this.parts.queue.flush();
+    await this.switchLocation();
   }
 
   /** Call on launch and on return to the app: restarts GPS if it should run, else stops it. */
   async resume(): Promise<void> {
+    this.store.setState(this.store.load());
     const recording = this.saved();
-    if (!recording) return this.stop();
-    this.update(withGapUntil(recording, this.parts.clock.now()));
-    this.events.emit('trail', recording.alertId);
-    await this.startLocation();
+    if (recording) {
+      this.amend(withGapUntil(recording, this.parts.clock.now()));
+      this.events.emit('trail', recording.alertId);
+      void this.news.check();
+    }
+    await this.switchLocation();
   }
 
   /** Saves before its first `await`. Timers stop in the background, so it uploads too. */
   readonly accept = async (readings: readonly Reading[]): Promise<void> => {
     const recording = this.saved();
-    if (!recording) return this.stop();
-    try {
-      this.record(recording, readings);
-      this.store.setState({fault: null});
-    } catch {
-      this.store.setState({fault: 'storage'});
-    }
-    this.remind();
-    await this.parts.queue.flushIfDue();
+    if (!recording) return this.resume();
+    this.record(recording, readings);
+    await Promise.all([this.parts.queue.flushIfDue(), this.tick()]);
+    // The server's answer may have ended the search.
+    await this.locationChange;
   };
 
-  /** Raises the reminders that are due. Call it on a timer, for when no readings come. */
-  remind(): void {
+  /** Does what falls due with time. Call it on a timer too, for when no readings come. */
+  async tick(): Promise<void> {
     const now = this.parts.clock.now();
-    let recording = this.saved();
-    if (recording && isWeakGpsWarningDue(recording, now)) {
-      recording = {...recording, warnedOfWeakGpsAt: now};
-      if (this.update(recording)) this.events.emit('weakGps', recording);
+    const {recording, ending} = this.store.load();
+    this.store.setState({recording, ending});
+    if (!recording) return;
+    if (isWeakGpsWarningDue(recording, now)) {
+      this.amend({warnedOfWeakGpsAt: now});
+      this.events.emit('weakGps', recording);
     }
-    if (recording && isStillSearchingDue(recording, now)) {
-      recording = {...recording, askedIfSearchingAt: now};
-      if (this.update(recording)) this.events.emit('stillSearching', recording);
+    if (isStillSearchingDue(recording, now)) {
+      this.amend({askedIfSearchingAt: now});
+      this.events.emit('stillSearching', recording);
     }
+    await this.news.checkIfDue();
   }
 
   /** One entry for each time that the search was joined on this phone. */
@@ -180,9 +132,23 @@ export class Recorder {
       .map(({participationId, points}) => ({participationId, points}));
   }
 
-  dismissEnding(): void {
-    this.storage.remove('ending');
-    this.store.setState({ending: null});
+  /** From now on, the places kept private in this search are recorded like any other. */
+  giveUpPrivacy(): void {
+    const recording = this.saved();
+    if (!recording) return;
+    this.history.keepPrivate(recording.alertId, []);
+    this.amend({privacy: startPrivacy([])});
+  }
+
+  dismiss(notice: 'gap' | 'zoneChange' | 'ending'): void {
+    if (notice === 'gap') this.amend({gap: null});
+    if (notice === 'zoneChange') this.amend({hasZoneChanged: false});
+    if (notice === 'ending') this.store.save({ending: null});
+  }
+
+  /** Stops listening to the server. GPS runs on until `leave`. */
+  close(): void {
+    this.news.close();
   }
 
   private record(from: Recording, readings: readonly Reading[]): void {
@@ -207,52 +173,70 @@ export class Recorder {
       if (step.upload) queue.addFix(participationId, step.upload);
       if (step.upload && step.isOnTrail) leg.add(step.upload);
     }
-    this.save({
-      ...recording,
-      distanceM: leg.distanceM,
-      lastMoveAt: leg.trace?.lastMoveAt ?? recording.joinedAt,
-    });
+    const {distanceM, trace} = leg;
+    const lastMoveAt = trace?.lastMoveAt ?? recording.joinedAt;
+    this.store.save({recording: {...recording, distanceM, lastMoveAt}});
     if (leg.points.length > pointCount) this.events.emit('trail', alertId);
   }
 
-  private queueLeave({alertId, participationId}: Recording): void {
-    const {queue, clock} = this.parts;
-    queue.addLeave({alertId, participationId, at: clock.now()});
+  private followAlert({id, title, lat, lon, radiusM}: Alert): void {
+    const recording = this.saved();
+    if (recording?.alertId !== id) return;
+    const {zone} = recording;
+    this.amend({title});
+    if (zone.lat === lat && zone.lon === lon && zone.radiusM === radiusM) {
+      return;
+    }
+    this.amend({zone: {lat, lon, radiusM}, hasZoneChanged: true});
+    this.events.emit('zoneChanged', recording);
   }
 
-  private async startLocation(): Promise<void> {
-    try {
-      await this.parts.location.start(this.accept);
-      this.store.setState({fault: null});
-    } catch {
-      this.store.setState({fault: 'location'});
+  private end(alertId: string, reason: EndReason): void {
+    const {recording, ending: told} = this.store.load();
+    if (reason === 'deleted') {
+      this.history.forget(alertId);
+      this.events.emit('trail', alertId);
+    }
+    if (recording?.alertId === alertId) {
+      const ending = {alertId, title: recording.title, reason};
+      this.store.save({recording: null, ending});
+      void this.switchLocation();
+      this.events.emit('ended', ending);
+    } else if (told?.alertId === alertId && reason !== 'elsewhere') {
+      this.store.save({ending: {...told, reason}});
     }
   }
 
-  private async stop(): Promise<void> {
-    this.storage.remove('recording');
-    this.store.setState({recording: null, fault: null});
-    await this.parts.location.stop();
+  private queueLeave(): void {
+    const recording = this.saved();
+    if (!recording) return;
+    const {alertId, participationId} = recording;
+    const at = this.parts.clock.now();
+    this.parts.queue.addLeave({alertId, participationId, at});
+  }
+
+  /** One change at a time, so that a slow start cannot outlast the Leave after it. */
+  private switchLocation(): Promise<void> {
+    const {location} = this.parts;
+    this.locationChange = this.locationChange
+      .then(() =>
+        this.saved() ? location.start(this.accept) : location.stop(),
+      )
+      .then(
+        () => this.store.setState({hasFailedToStart: false}),
+        // If it was a stop that failed, the next reading brings another.
+        () => this.store.setState({hasFailedToStart: this.saved() !== null}),
+      );
+    return this.locationChange;
   }
 
   private saved(): Recording | null {
-    return readStored(this.storage, 'recording', Recording) ?? null;
+    return this.store.load().recording;
   }
 
-  private save(recording: Recording): void {
-    writeStored(this.storage, 'recording', recording);
-    this.store.setState({recording});
-  }
-
-  /** Like `save`, for changes that no caller is waiting on. */
-  private update(recording: Recording): boolean {
-    try {
-      this.save(recording);
-      return true;
-    } catch {
-      this.store.setState({fault: 'storage'});
-      return false;
-    }
+  private amend(change: Partial<Recording>): void {
+    const recording = this.saved();
+    if (recording) this.store.save({recording: {...recording, ...change}});
   }
 }
 

@@ -72,10 +72,12 @@ export function startRecording(
 
 /** Notes the silence before `at`, if it was long enough to break the trail. */
 export function withGapUntil(recording: Recording, at: number): Recording {
-  const {heardAt, here} = recording;
-  return here && at - heardAt > MAX_STEP.ms
-    ? {...recording, gap: {from: heardAt, to: at}}
-    : recording;
+  const {heardAt, here, gap} = recording;
+  if (here && at - heardAt > MAX_STEP.ms) {
+    return {...recording, gap: {from: heardAt, to: at}};
+  }
+  // What looked like silence on return to the app was readings held up on their way.
+  return gap?.from === heardAt ? {...recording, gap: null} : recording;
 }
 
 function hear(recording: Recording, reading: Reading, now: number): Recording {
@@ -136,10 +138,12 @@ export function applyReading(
     return {recording: {...heard, sampler, accuracyM: before.accuracyM}};
   }
   const isGood = reading.accuracyM <= ACCURACY_M.shadesGround;
+  const {here} = before;
+  const isLate = here && reading.at < here.at && here.at <= now;
   const recording = {
     ...heard,
     sampler,
-    here: reading,
+    here: isLate ? here : reading,
     goodFixAt: isGood
       ? Math.max(before.goodFixAt, Math.min(reading.at, now))
       : before.goodFixAt,

@@ -48,3 +48,8 @@ export function isStillSearchingDue(
     (askedAt === null || askedAt < lastMoveAt)
   );
 }
+
+/** Null when the device has gone quiet, since its last figure no longer holds. */
+export function accuracyAt(recording: Recording, now: number): number | null {
+  return now - recording.heardAt < WEAK_AFTER_MS ? recording.accuracyM : null;
+}

@@ -1,0 +1,115 @@
+import {useEffect, useState, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import type {LatLon} from '../../../../common/geo';
+import type {Alert} from '../../../../common/schemas/alert';
+import {Button} from '../../../components/Button';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {useClient} from '../../../contexts/ClientContext';
+import {requestLocationAccess} from '../../../hooks/useLocationAccess';
+import {useRecording} from '../../../hooks/useRecording';
+import {defineMessages} from '../../../messages';
+import {getCurrentPlace} from '../../../platform/location';
+import {isPrivacyAChoice, PRIVATE_RADIUS_M} from '../../../tracking/privacy';
+
+const messages = defineMessages({
+  title: {id: 'join.title', defaultMessage: 'Join this search?'},
+  whoSees: {
+    id: 'join.whoSees',
+    defaultMessage:
+      'Everyone who opens this search will see your name, where you are and the trail you walk. Recording stops when you leave.',
+  },
+  leavesOther: {
+    id: 'join.leavesOther',
+    defaultMessage: 'Joining leaves “{title}”.',
+  },
+  nearHome: {
+    id: 'join.nearHome',
+    defaultMessage:
+      'At home? Nothing in a private area leaves your phone, on the way back either.',
+  },
+  farAway: {
+    id: 'join.farAway',
+    defaultMessage:
+      'You are outside the zone. Until you arrive, others see only that you are on the way.',
+  },
+  startHere: {id: 'join.startHere', defaultMessage: 'Start my trail here'},
+  keepPrivate: {
+    id: 'join.keepPrivate',
+    defaultMessage: 'Keep {metres} m around here private',
+  },
+  setOff: {id: 'join.setOff', defaultMessage: 'Join and head there'},
+  cancel: {id: 'join.cancel', defaultMessage: 'Not now'},
+});
+
+/** Null until it is known, which joining never waits for. */
+function useStartPlace(): LatLon | null {
+  const [place, setPlace] = useState<LatLon | null>(null);
+  useEffect(() => void getCurrentPlace().then(setPlace), []);
+  return place;
+}
+
+type Props = {alert: Alert; onClose(): void};
+
+export function JoinSheet({alert, onClose}: Props): ReactNode {
+  const {formatMessage} = useIntl();
+  const {recorder} = useClient();
+  const other = useRecording();
+  const start = useStartPlace();
+  const isChoice = isPrivacyAChoice(alert, start);
+
+  async function join(privateAround?: LatLon | 'here') {
+    if ((await requestLocationAccess()) !== 'ready') return;
+    onClose();
+    await recorder.join({alert, privateAround});
+  }
+  const joinPrivately = () => void join(start ?? 'here');
+
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      icon="walk"
+      iconColor="accent"
+      title={formatMessage(messages.title)}
+      message={formatMessage(messages.whoSees)}>
+      {other && (
+        <Text variant="smallLabel" centered>
+          {formatMessage(messages.leavesOther, {title: other.title})}
+        </Text>
+      )}
+      <Text variant="small" color="secondary" centered>
+        {formatMessage(isChoice ? messages.nearHome : messages.farAway)}
+      </Text>
+      {isChoice ? (
+        <>
+          <Button
+            variant="outlined"
+            icon="map-marker-path"
+            label={formatMessage(messages.startHere)}
+            onPress={() => void join()}
+          />
+          <Button
+            variant="outlined"
+            icon="shield-home-outline"
+            label={formatMessage(messages.keepPrivate, {
+              metres: PRIVATE_RADIUS_M,
+            })}
+            onPress={joinPrivately}
+          />
+        </>
+      ) : (
+        <Button
+          label={formatMessage(messages.setOff)}
+          onPress={joinPrivately}
+        />
+      )}
+      <Button
+        variant="text"
+        tone="secondary"
+        label={formatMessage(messages.cancel)}
+        onPress={onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+import {OUTCOMES} from '../../common/schemas/alert';
+
+/** Why tracking stopped without the searcher's asking. It is kept until they have seen it. */
+export const Ending = v.object({
+  alertId: v.string(),
+  title: v.string(),
+  reason: v.picklist([
+    ...OUTCOMES,
+    // Found or cancelled: a refused upload does not say which.
+    'ended',
+    'removed',
+    'deleted',
+    // The same person joined or left on another device.
+    'elsewhere',
+    'refused',
+  ]),
+});
+export type Ending = v.InferOutput<typeof Ending>;
+export type EndReason = Ending['reason'];
+
+const REASON_BY_CODE: Record<string, EndReason> = {
+  search_ended: 'ended',
+  search_removed: 'removed',
+  not_found: 'deleted',
+  forbidden: 'refused',
+};
+
+/** Undefined for a refusal that concerns one request and not the whole participation. */
+export function endReasonOf(errorCode: string): EndReason | undefined {
+  return REASON_BY_CODE[errorCode];
+}

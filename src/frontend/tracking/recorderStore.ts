@@ -1,0 +1,36 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {readStored, writeStored, type KeyValueStore} from '../sync/storage';
+import {Ending} from './ending';
+import {Recording} from './recording';
+
+type Saved = {recording: Recording | null; ending: Ending | null};
+
+export type RecorderState = Saved & {
+  /** The device would not start sending positions. */
+  hasFailedToStart: boolean;
+};
+
+export type RecorderStore = StoreApi<RecorderState> & {
+  /** Reads what is saved rather than what is held, since another tab may have changed it. */
+  load(): Saved;
+  save(change: Partial<Saved>): void;
+};
+
+export function createRecorderStore(storage: KeyValueStore): RecorderStore {
+  const load = (): Saved => ({
+    recording: readStored(storage, 'recording', Recording) ?? null,
+    ending: readStored(storage, 'ending', Ending) ?? null,
+  });
+  const store = createStore(() => ({...load(), hasFailedToStart: false}));
+  return {
+    ...store,
+    load,
+    save(change) {
+      for (const [key, value] of Object.entries(change)) {
+        if (value) writeStored(storage, key, value);
+        else storage.remove(key);
+      }
+      store.setState(change);
+    },
+  };
+}
