@@ -1,0 +1,24 @@
+/** Something to tell the user, whatever they are looking at. */
+export type PushMessage = {
+  /** A message replaces an earlier one with the same id. */
+  id: string;
+  title: string;
+  body: string;
+  /** The search whose map a tap opens. */
+  alertId?: string;
+};
+
+/** `blocked` can be undone only in the system's or the browser's settings. */
+export type NotifyPermission = 'granted' | 'unasked' | 'blocked';
+
+/** The device's own notifications. */
+export type Notifier = {
+  permission(): Promise<NotifyPermission>;
+  ask(): Promise<NotifyPermission>;
+  /** Absent in a browser, whose settings a page cannot open. */
+  openSettings?(): Promise<void>;
+  /** `channelName` is what the system's settings call these notifications. */
+  show(message: PushMessage, channelName: string): Promise<void>;
+  /** Reports each tap once, including the one that started the app. */
+  onTap(handler: (alertId: string) => void): void;
+};
