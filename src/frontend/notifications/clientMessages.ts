@@ -13,7 +13,7 @@ function isPartOfEnding({kind, code}: Refusal): boolean {
 
 /** Everything that a client has to tell its user. */
 export function onClientMessage(
-  {socket, queue, recorder, userId}: Client,
+  {socket, queue, recorder}: Client,
   tell: (message: PushMessage) => void,
 ): () => void {
   const stops = [
