@@ -1,6 +1,48 @@
-import type {ReactNode} from 'react';
-import {LoadingState} from '../../components/ScreenState';
+import {useState, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
+import {DockedScreen} from '../../components/DockedScreen';
+import {Text} from '../../components/Text';
+import {useAccount} from '../../hooks/server/account';
+import {useArea, useSetArea} from '../../hooks/server/area';
+import {PlacePicker} from '../../map/PlacePicker';
+import {defineMessages} from '../../messages';
+import type {ScreenProps} from '../../navigation/routes';
 
-export function SetAreaScreen(): ReactNode {
-  return <LoadingState />;
+const messages = defineMessages({
+  hint: {
+    id: 'setArea.hint',
+    defaultMessage:
+      'Tap the map near where you are. It is used whenever this device cannot find its own location.',
+  },
+  save: {id: 'setArea.save', defaultMessage: 'Use this area'},
+});
+
+export function SetAreaScreen({navigation}: ScreenProps<'SetArea'>): ReactNode {
+  const {formatMessage} = useIntl();
+  const {notifyRadiusM} = useAccount();
+  const setArea = useSetArea();
+  const [place, setPlace] = useState(useArea() ?? null);
+  const save = async () => {
+    if (place) await setArea(place);
+    navigation.goBack();
+  };
+  return (
+    <DockedScreen
+      dock={
+        <Button
+          label={formatMessage(messages.save)}
+          disabled={!place}
+          onPress={save}
+        />
+      }>
+      <Text>{formatMessage(messages.hint)}</Text>
+      <PlacePicker
+        value={place}
+        onChange={setPlace}
+        radiusM={notifyRadiusM}
+        style={{flexGrow: 1}}
+      />
+    </DockedScreen>
+  );
 }

@@ -1,6 +1,50 @@
 import type {ReactNode} from 'react';
-import {LoadingState} from '../../components/ScreenState';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {EmergencyNote} from '../../components/EmergencyNote';
+import {SectionHeading} from '../../components/SectionHeading';
+import {defineMessages} from '../../messages';
+import {columnStyle, size, space} from '../../theme';
+import {AccountActions} from './AccountActions';
+import {NotifySettings} from './NotifySettings';
+import {ProfileForm} from './ProfileForm';
+
+const messages = defineMessages({
+  notifications: {
+    id: 'settings.notifications',
+    defaultMessage: 'Notifications',
+  },
+  account: {id: 'settings.account', defaultMessage: 'Account'},
+});
 
 export function SettingsScreen(): ReactNode {
-  return <LoadingState />;
+  const {formatMessage} = useIntl();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={size.button}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={columnStyle}>
+      <View style={styles.group}>
+        <ProfileForm />
+      </View>
+      <SectionHeading>{formatMessage(messages.notifications)}</SectionHeading>
+      <View style={styles.group}>
+        <NotifySettings />
+      </View>
+      <SectionHeading>{formatMessage(messages.account)}</SectionHeading>
+      <View style={styles.group}>
+        <AccountActions />
+      </View>
+      <EmergencyNote />
+    </KeyboardAwareScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  group: {
+    paddingHorizontal: space.large,
+    paddingVertical: space.medium,
+    gap: space.medium,
+  },
+});
