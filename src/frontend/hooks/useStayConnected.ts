@@ -2,6 +2,7 @@ import {focusManager, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useClient} from '../contexts/ClientContext';
+import {onNetworkBack} from '../platform/network';
 
 /** Opens the socket, and catches up whenever the app or the link comes back. */
 export function useStayConnected(): void {
@@ -16,6 +17,7 @@ export function useStayConnected(): void {
       client.wake();
       void client.recorder.resume();
     });
+    const stopWatchingNetwork = onNetworkBack(client.wake);
     const stopWatchingLink = client.socket.store.subscribe(
       ({isLive}, before) => {
         if (isLive && !before.isLive) void queryClient.invalidateQueries();
@@ -23,6 +25,7 @@ export function useStayConnected(): void {
     );
     return () => {
       appState.remove();
+      stopWatchingNetwork();
       stopWatchingLink();
     };
   }, [client, queryClient]);
