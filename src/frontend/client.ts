@@ -7,7 +7,7 @@ import type {PhotoUploader} from './sync/queue/clueLane';
 import {createUploadQueue, type UploadQueue} from './sync/queue/queue';
 import {CACHE_FOLDER, createRoomyStore} from './sync/roomyStore';
 import {createLiveSocket, type LiveSocket} from './sync/socket';
-import {folderOf, type KeyValueStore} from './sync/storage';
+import {folderOf, type KeyValueStore, removeAll} from './sync/storage';
 import {type SearchWatch, watchSearch} from './sync/watch/searchWatch';
 import type {LocationSource} from './tracking/locationSource';
 import {createRecorder, type Recorder} from './tracking/recorder';
@@ -68,9 +68,16 @@ export function createClient(options: ClientOptions): Client {
   });
   const cache = folderOf(folderOf(options.storage, userId), CACHE_FOLDER);
 
-  // A socket that has come up is the first news that the server is back.
+  // Whichever of the two gets through first ends the other's backoff.
   socket.store.subscribe(({isLive}) => {
     if (isLive && queue.store.getState().isOffline) void queue.flush();
+  });
+  queue.store.subscribe(({isOffline}, before) => {
+    if (before.isOffline && !isOffline) socket.wake();
+  });
+  socket.events.on('resolved', ({alertId, status}) => {
+    const isGone = status === 'deleted' || status === 'removed';
+    if (isGone) removeAll(folderOf(cache, alertId));
   });
 
   return {

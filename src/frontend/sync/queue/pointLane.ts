@@ -56,11 +56,6 @@ export function createPointLane(options: PointLaneOptions): PointLane {
     onCount(count);
   }
 
-  function remove({participationId, times}: Run) {
-    for (const at of times) storage.remove(keyOf(participationId, at));
-    setCount(count - times.length);
-  }
-
   async function post({participationId, times}: Run) {
     const points = times.flatMap(at => {
       const place = readStored(storage, keyOf(participationId, at), Place);
@@ -71,22 +66,13 @@ export function createPointLane(options: PointLaneOptions): PointLane {
     if (points.length > 0) await api.post('/track', {points});
   }
 
-  /** Resolves to whether the batch was refused, and so would any later point be. */
-  async function send(batch: Run): Promise<boolean> {
+  /** Of a batch that straddles the search's end, the server keeps the earlier part and refuses nothing. */
+  async function send(batch: Run) {
     const {participationId, times} = batch;
     const refusal = await refusalOf(post(batch));
-    // The search may have ended partway through: halve the batch to find where.
-    if (refusal?.code === 'search_ended' && times.length > 1) {
-      const half = Math.ceil(times.length / 2);
-      const later = {participationId, times: times.slice(half)};
-      const isOver = await send({participationId, times: times.slice(0, half)});
-      if (!isOver) return send(later);
-      remove(later);
-      return true;
-    }
     if (refusal) onRefused({kind: 'points', participationId, ...refusal});
-    remove(batch);
-    return refusal?.code === 'search_ended';
+    for (const at of times) storage.remove(keyOf(participationId, at));
+    setCount(count - times.length);
   }
 
   const sendable = (keys: string[]) =>
@@ -99,8 +85,7 @@ export function createPointLane(options: PointLaneOptions): PointLane {
     const {participationId, times} = run;
     if (times.length > batchSize) await sendPresent(run);
     while (times.length > 0) {
-      const batch = {participationId, times: times.splice(0, batchSize)};
-      if (await send(batch)) return remove(run);
+      await send({participationId, times: times.splice(0, batchSize)});
       batchSize = Math.min(MAX_POINTS_PER_UPLOAD, batchSize * 2);
       // The marker keeps moving while the backlog goes up.
       const [present] = times.length > 0 ? sendable(fresh.splice(0)) : [];
@@ -120,10 +105,9 @@ export function createPointLane(options: PointLaneOptions): PointLane {
       fresh = [];
       const keys = storage.getAllKeys();
       setCount(keys.length);
-      const runs = sendable(keys);
-      if (runs.length === 0) return;
+      if (keys.length === 0) return;
       try {
-        await sendEach(runs, sendRun);
+        await sendEach(sendable(keys), sendRun);
       } catch (error) {
         batchSize = Math.max(SMALLEST_BATCH, Math.floor(batchSize / 2));
         throw error;

@@ -56,8 +56,8 @@ export function createHeldTrails(): HeldTrails {
       return true;
     },
     reset() {
+      if (!cursor) return;
       cursor = null;
-      if (bySlot.size === 0) return;
       bySlot.clear();
       changes.emit('reset');
     },

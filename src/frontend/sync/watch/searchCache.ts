@@ -50,10 +50,10 @@ export type SearchCache = {
   clear(): void;
 };
 
-/** Drops the searches seen longest ago. False if this one alone leaves no room. */
-function makeRoom(cache: KeyValueStore, alertId: string, characters: number) {
+/** Drops the other searches, seen longest ago first. False if this one alone is over the limit. */
+function trim(cache: KeyValueStore, alertId: string): boolean {
   const sizes = new Map([[alertId, 0]]);
-  let total = characters;
+  let total = 0;
   for (const key of cache.getAllKeys()) {
     const [id = ''] = key.split('/');
     const size = key.length + (cache.getString(key)?.length ?? 0);
@@ -76,7 +76,25 @@ function makeRoom(cache: KeyValueStore, alertId: string, characters: number) {
   return false;
 }
 
-/** Keeps a search for opening offline. A write that does not fit is skipped. */
+/** Stops where a chunk is missing or damaged. The rest then comes from the server. */
+function restoreTrails(chunks: KeyValueStore, trails: HeldTrails) {
+  const inOrder = chunks
+    .getAllKeys()
+    .flatMap(key => readStored(chunks, key, Chunk) ?? [])
+    .sort((a, b) => a.after - b.after);
+  try {
+    for (const chunk of inOrder) {
+      const {epoch, seq} = trails.cursor() ?? {epoch: chunk.epoch, seq: 0};
+      if (chunk.epoch === epoch && chunk.after <= seq && seq < chunk.seq) {
+        trails.apply(unpackPatches(chunk.data, chunk.origin), chunk);
+      }
+    }
+  } catch {
+    removeAll(chunks);
+  }
+}
+
+/** Keeps a search for opening offline: without its trails, if they do not fit. */
 export function openSearchCache(
   cache: KeyValueStore,
   alertId: string,
@@ -85,61 +103,66 @@ export function openSearchCache(
   const storage = folderOf(cache, alertId);
   const chunks = folderOf(storage, 'trails');
 
-  const stored = chunks
-    .getAllKeys()
-    .flatMap(key => readStored(chunks, key, Chunk) ?? [])
-    .sort((a, b) => a.after - b.after);
-  for (const chunk of stored) {
-    const {epoch, seq} = trails.cursor() ?? {epoch: chunk.epoch, seq: 0};
-    if (chunk.epoch === epoch && chunk.after <= seq && seq < chunk.seq) {
-      trails.apply(unpackPatches(chunk.data, chunk.origin), chunk);
-    }
-  }
   const heldSeq = () => trails.cursor()?.seq ?? 0;
+
+  restoreTrails(chunks, trails);
   const saved = readStored(storage, PICTURE_KEY, Picture);
   const picture = saved && {
     search: saved.search,
     updatedAt: saved.updatedAt,
     historyProgress:
-      saved.historyProgress * Math.min(1, (heldSeq() + 1) / (saved.seq + 1)),
+      saved.historyProgress *
+      (heldSeq() < saved.seq ? heldSeq() / saved.seq : 1),
   };
 
-  let savedSeq = 0;
-  let unsaved: TrailPatch[] = [];
+  let isTooLarge = false;
+  /** Null when the chunks have to be written afresh. */
+  let unsaved: {after: number; patches: TrailPatch[]} | null = null;
   trails.listen({
-    reset: () => (savedSeq = 0),
-    apply: patches => void (savedSeq > 0 && unsaved.push(...patches)),
+    reset: () => (unsaved = null),
+    apply: patches => unsaved?.patches.push(...patches),
   });
-  savedSeq = heldSeq();
+  unsaved = {after: heldSeq(), patches: []};
 
   function saveTrails(origin: Origin) {
     const cursor = trails.cursor();
+    if (cursor && cursor.seq === unsaved?.after) return;
     const keys = chunks.getAllKeys();
-    const isWhole =
-      savedSeq === 0 ||
-      keys.length >= MAX_CHUNKS ||
-      !keys.some(key => key.endsWith(`-${savedSeq}`));
-    if (!isWhole && unsaved.length === 0) return;
-    const patches = isWhole ? trails.all() : mergePatches(unsaved);
-    const after = isWhole ? 0 : savedSeq;
-    if (isWhole) removeAll(chunks);
+    const tail = unsaved;
+    const canAppend =
+      tail &&
+      keys.length < MAX_CHUNKS &&
+      keys.some(key => key.endsWith(`-${tail.after}`));
+    unsaved = null;
+    if (!canAppend) removeAll(chunks);
     if (!cursor) return;
-    const data = packPatches(patches, origin);
-    if (!makeRoom(cache, alertId, data.length)) return;
-    const chunk = {...cursor, after, origin, data};
+    const after = canAppend ? tail.after : 0;
+    const patches = canAppend ? mergePatches(tail.patches) : trails.all();
+    const chunk = {
+      ...cursor,
+      after,
+      origin,
+      data: packPatches(patches, origin),
+    };
     writeStored(chunks, `${after}-${cursor.seq}`, chunk);
-    savedSeq = cursor.seq;
-    unsaved = [];
+    unsaved = {after: cursor.seq, patches: []};
   }
 
   return {
     picture,
     save(latest, origin) {
+      if (isTooLarge) return;
       try {
         writeStored(storage, PICTURE_KEY, {...latest, seq: heldSeq()});
         if (origin) saveTrails(origin);
+        isTooLarge = !trim(cache, alertId);
       } catch {
         // Storage is full, and what room there is belongs to the queue.
+        isTooLarge = true;
+      }
+      if (isTooLarge) {
+        unsaved = null;
+        removeAll(chunks);
       }
     },
     clear: () => removeAll(storage),

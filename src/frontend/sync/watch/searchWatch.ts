@@ -71,7 +71,8 @@ export function watchSearch(
   let origin: Origin | null = null;
   /** Events since the snapshot was asked for, which it may or may not include. */
   let overtaking: SearchEvent[] | null = null;
-  let loadsAsked = 0;
+  /** Whether a `subscribed` event should be on its way. */
+  let isSubscribing = true;
 
   function save() {
     const {search, updatedAt, historyProgress} = store.getState();
@@ -84,42 +85,53 @@ export function watchSearch(
     try {
       const {data} = await api.get(`/alerts/${alertId}`, {signal});
       const search = events.reduce(applySearchEvent, v.parse(Search, data));
-      store.setState({search, error: null});
+      // Trails from the cache keep their age until they too have caught up.
+      const updatedAt = store.getState().updatedAt ?? now();
+      store.setState({search, error: null, updatedAt});
     } finally {
       overtaking = null;
     }
   }
 
-  const load = oneAtATime(async () => {
-    const asked = loadsAsked;
-    const askedAt = now();
+  async function loadHistory() {
     try {
-      await loadSnapshot();
-      if (!store.getState().updatedAt) store.setState({updatedAt: askedAt});
       await feed.catchUp((historyProgress, packedFrom) => {
         origin = packedFrom;
         store.setState({historyProgress});
       });
-      const isLive = feed.isInStep();
-      store.setState({isLive, updatedAt: now()});
-      if (!isLive && asked === loadsAsked) socket.resubscribe(alertId);
+    } finally {
+      if (!trails.cursor()) store.setState({historyProgress: 0});
+    }
+  }
+
+  function forget() {
+    follow(null);
+    trails.reset();
+    cache.clear();
+    store.setState({search: null, updatedAt: null, historyProgress: 0});
+  }
+
+  const refresh = oneAtATime(async () => {
+    try {
+      await loadSnapshot();
+      await loadHistory();
     } catch (thrown) {
       if (signal.aborted) return;
       const error = ApiError.from(thrown);
       store.setState({error, isLive: false});
-      if (error.isRefusal) {
-        trails.reset();
-        cache.clear();
-        store.setState({search: null, updatedAt: null, historyProgress: 0});
-      }
+      if (error.isRefusal) forget();
+      return;
     }
+    if (signal.aborted) return;
+    const isLive = feed.isInStep();
+    store.setState({isLive, updatedAt: now()});
     save();
+    // The epoch has changed, or the subscription was refused.
+    if (!isLive && !isSubscribing) {
+      isSubscribing = true;
+      socket.resubscribe(alertId);
+    }
   });
-
-  function refresh(): Promise<void> {
-    loadsAsked++;
-    return load();
-  }
 
   function reload() {
     void refresh();
@@ -135,13 +147,15 @@ export function watchSearch(
 
   function follow(subscription: LiveEventOf<'subscribed'> | null) {
     feed.follow(subscription);
+    isSubscribing = false;
     if (!subscription) store.setState({isLive: false});
   }
 
-  const ticker = setInterval(
-    () => (store.getState().isLive ? save() : reload()),
-    TICK_MS,
-  );
+  const ticker = setInterval(() => {
+    if (store.getState().isLive) return save();
+    isSubscribing = false;
+    reload();
+  }, TICK_MS);
   const stops = [
     listenTo(socket.events, {
       participation: onEvent,
