@@ -4,7 +4,6 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import {SERVER_TIME_HEADER} from '../common/schemas/serverInfo';
 import {accountRoutes} from './accounts/routes';
 import {requireSession} from './accounts/sessions';
-import {signInRoutes} from './accounts/signInRoutes';
 import {alertRoutes} from './alerts/routes';
 import type {Config} from './config';
 import type {Store} from './db/store';
@@ -14,6 +13,7 @@ import {openApi} from './http/openApi';
 import {validation} from './http/validation';
 import {webApp} from './http/webApp';
 import {liveRoutes, liveSockets} from './live/routes';
+import {signInRoutes} from './signIn/routes';
 import {trackingRoutes} from './tracking/routes';
 
 declare module 'fastify' {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {missingProviderSettings} from './signIn/settings';
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
 
@@ -34,6 +35,22 @@ const Settings = v.object({
   GUEST_SIGN_IN: v.optional(
     v.pipe(v.string(), v.parseBoolean(undefined, 'must be true or false')),
   ),
+  GOOGLE_CLIENT_ID: v.optional(v.string()),
+  GOOGLE_CLIENT_SECRET: v.optional(v.string()),
+  GOOGLE_ISSUER: v.optional(WebAddress, 'https://accounts.google.com'),
+  APPLE_CLIENT_ID: v.optional(v.string()),
+  APPLE_TEAM_ID: v.optional(v.string()),
+  APPLE_KEY_ID: v.optional(v.string()),
+  APPLE_PRIVATE_KEY: v.optional(
+    v.pipe(
+      v.string(),
+      v.startsWith(
+        '-----BEGIN PRIVATE KEY-----',
+        'must be the text of the .p8 file',
+      ),
+    ),
+  ),
+  APPLE_ISSUER: v.optional(WebAddress, 'https://appleid.apple.com'),
   MAPBOX_TOKEN: v.optional(
     v.pipe(v.string(), v.startsWith('pk.', 'must be a public token (pk.…)')),
   ),
@@ -52,14 +69,16 @@ export type Config = v.InferOutput<typeof Settings>;
 
 /** An empty setting counts as unset. Throws, naming each one that is wrong. */
 export function readConfig(env: Record<string, string | undefined>): Config {
-  const given = Object.entries(env).filter(([, value]) => value);
-  const result = v.safeParse(Settings, Object.fromEntries(given), {
-    abortPipeEarly: true,
-  });
-  if (result.success) return result.output;
-  throw new Error(
-    result.issues
-      .map(issue => `${v.getDotPath(issue)} ${issue.message}.`)
-      .join('\n'),
+  const given = Object.fromEntries(
+    Object.entries(env).filter(([, value]) => value),
   );
+  const result = v.safeParse(Settings, given, {abortPipeEarly: true});
+  const faults = [
+    ...(result.issues ?? []).map(
+      issue => `${v.getDotPath(issue)} ${issue.message}.`,
+    ),
+    ...missingProviderSettings(given).map(name => `${name} must be set too.`),
+  ];
+  if (!result.success || faults.length > 0) throw new Error(faults.join('\n'));
+  return result.output;
 }

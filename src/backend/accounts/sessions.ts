@@ -1,9 +1,9 @@
-import {createHash, randomBytes} from 'node:crypto';
 import type {IncomingHttpHeaders} from 'node:http';
 import plugin from 'fastify-plugin';
 import type {Tx} from '../db/store';
 import type {SessionRow, UserRow} from '../db/tables';
 import {Refusal} from '../http/refusal';
+import {hashOf, newToken} from './tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -12,17 +12,13 @@ declare module 'fastify' {
   }
 }
 
-function hashOf(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
-}
-
 /** Gives the new session's token, which is stored only as a hash. */
 export async function startSession(
   {db, now}: Tx,
   userId: string,
   expiresAt: number | null,
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({tokenHash: hashOf(token), userId, createdAt: now, expiresAt})

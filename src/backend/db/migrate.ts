@@ -1,9 +1,10 @@
 import {Migrator} from 'kysely';
 import type {Engine} from './engine';
 import {initial} from './migrations/001-initial';
+import {signIn} from './migrations/002-sign-in';
 
 /** Add to the end. A migration that has been released never changes. */
-const MIGRATIONS = {'001-initial': initial};
+const MIGRATIONS = {'001-initial': initial, '002-sign-in': signIn};
 
 export async function migrate({db, blobType}: Engine): Promise<void> {
   const getMigrations = async () =>

@@ -30,6 +30,10 @@ export type Tables = {
     createdAt: number;
     expiresAt: number | null;
   };
+  /** A provider's sign-in that is under way. `details` is JSON. */
+  signInAttempts: {keyHash: string; details: string; expiresAt: number};
+  /** Kept only to be revoked when the account is deleted. */
+  providerGrants: {userId: string; refreshToken: string};
   photos: {id: string; ownerId: string; jpeg: Buffer; createdAt: number};
   alerts: {
     id: string;

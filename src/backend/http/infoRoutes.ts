@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {ServerInfo} from '../../common/schemas/serverInfo';
-import {allowsGuest} from '../accounts/guests';
+import {allowsGuest} from '../signIn/guests';
+import {offeredProviders} from '../signIn/providers';
 import type {Routes} from './validation';
 
 export const infoRoutes: Routes = async app => {
@@ -31,7 +32,10 @@ export const infoRoutes: Routes = async app => {
       },
     },
     (request): ServerInfo => ({
-      signIn: allowsGuest(config, request) ? ['guest'] : [],
+      signIn: [
+        ...offeredProviders(config),
+        ...(allowsGuest(config, request) ? (['guest'] as const) : []),
+      ],
       publicUrl: config.PUBLIC_URL ?? null,
       mapboxToken: config.MAPBOX_TOKEN ?? null,
       mapStyleUrl: config.MAP_STYLE_URL ?? null,

@@ -23,3 +23,5 @@ export type Session = v.InferOutput<typeof Session>;
 
 /** Where a provider's sign-in ends: under the app's own scheme, or under the web app's address. */
 export const SIGNED_IN_PATH = 'app/signed-in';
+
+export const APP_SCHEME = 'communitysearch';

@@ -1,10 +1,11 @@
 import type {LinkingOptions} from '@react-navigation/native';
+import {APP_SCHEME} from '../../common/schemas/session';
 import {openedLink, serverUrl} from '../platform/links';
 import type {StackRoutes} from './routes';
 
 // The server answers `/`, `/search/…` and `/app/…` with the web app.
 export const linking: LinkingOptions<StackRoutes> = {
-  prefixes: ['communitysearch://', serverUrl],
+  prefixes: [`${APP_SCHEME}://`, serverUrl],
   getInitialURL: openedLink,
   config: {
     initialRouteName: 'Tabs',

@@ -1,5 +1,6 @@
 import type {FastifyRequest} from 'fastify';
 import type {Config} from '../config';
+import {offeredProviders} from './providers';
 
 const LOOPBACK_PEER = /^(::1|(::ffff:)?127(\.\d+){3})$/;
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])(:\d+)?$/i;
@@ -17,7 +18,6 @@ function isPlainlyLocal({socket, headers}: FastifyRequest): boolean {
 }
 
 export function allowsGuest(config: Config, request: FastifyRequest): boolean {
-  return (
-    config.GUEST_SIGN_IN ?? (!config.PUBLIC_URL && isPlainlyLocal(request))
-  );
+  const isPublic = config.PUBLIC_URL || offeredProviders(config).length > 0;
+  return config.GUEST_SIGN_IN ?? (!isPublic && isPlainlyLocal(request));
 }
