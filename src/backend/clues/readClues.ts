@@ -1,7 +1,47 @@
 import type {Clue} from '../../common/schemas/clue';
 import {toIso} from '../../common/time';
 import {mayLearnOf, type Viewer} from '../alerts/viewer';
-import type {Db} from '../db/tables';
+import type {ClueRow, Db} from '../db/tables';
+
+type ClueDetails = ClueRow & {
+  creatorId: string;
+  displayName: string | null;
+  contact: string | null;
+};
+
+function selectClues(db: Db) {
+  return db
+    .selectFrom('clues')
+    .innerJoin('alerts', 'alerts.id', 'clues.alertId')
+    .leftJoin('users', 'users.id', 'clues.authorId')
+    .selectAll('clues')
+    .select(['creatorId', 'displayName', 'users.contact']);
+}
+
+function presentClue(row: ClueDetails, viewer: Viewer): Clue {
+  const {creatorId, displayName, contact, ...clue} = row;
+  return {
+    ...clue,
+    authorName: displayName ?? 'Deleted user',
+    createdAt: toIso(clue.createdAt),
+    removed: Boolean(clue.removed),
+    ...(viewer.id === creatorId && {
+      authorContact: mayLearnOf(viewer, clue.authorId ?? '') ? contact : null,
+    }),
+  };
+}
+
+/** The reply to its author's write, which must succeed even if the clue is hidden by now. */
+export async function readOwnClue(
+  db: Db,
+  id: string,
+  author: Viewer,
+): Promise<Clue> {
+  const row = await selectClues(db)
+    .where('clues.id', '=', id)
+    .executeTakeFirstOrThrow();
+  return presentClue(row, author);
+}
 
 /** Reads a search's clues, or one of them, once. Gives what each viewer sees of them. */
 export async function readClues(
@@ -9,19 +49,13 @@ export async function readClues(
   alertId: string,
   clueId?: string,
 ): Promise<(viewer: Viewer) => Clue[]> {
-  const clues = db
-    .selectFrom('clues')
+  const clues = selectClues(db)
     .where('alertId', '=', alertId)
     .where('removed', '=', 0)
     .$if(clueId !== undefined, query => query.where('clues.id', '=', clueId!));
-  const rows = await clues
-    .innerJoin('alerts', 'alerts.id', 'clues.alertId')
-    .leftJoin('users', 'users.id', 'clues.authorId')
-    .selectAll('clues')
-    .select(['creatorId', 'displayName', 'users.contact'])
-    .orderBy('clues.createdAt')
-    .execute();
+  const rows = await clues.orderBy('clues.createdAt').execute();
   const reports = await clues
+    .clearSelect()
     .innerJoin('reports', 'reports.targetId', 'clues.id')
     .where('targetType', '=', 'clue')
     .select(['reporterId', 'targetId'])
@@ -35,15 +69,5 @@ export async function readClues(
           !reported.has(`${viewer.id} ${id}`) &&
           !viewer.blocked.has(authorId ?? ''),
       )
-      .map(({creatorId, displayName, contact, ...clue}) => ({
-        ...clue,
-        authorName: displayName ?? 'Deleted user',
-        createdAt: toIso(clue.createdAt),
-        removed: false,
-        ...(viewer.id === creatorId && {
-          authorContact: mayLearnOf(viewer, clue.authorId ?? '')
-            ? contact
-            : null,
-        }),
-      }));
+      .map(row => presentClue(row, viewer));
 }

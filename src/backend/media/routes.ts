@@ -1,0 +1,62 @@
+import multipart from '@fastify/multipart';
+import type {FastifyRequest} from 'fastify';
+import * as v from 'valibot';
+import {MAX_PHOTO_BYTES} from '../../common/limits';
+import {Id} from '../../common/schemas/fields';
+import {Refusal} from '../http/refusal';
+import type {Routes} from '../http/validation';
+import {encodePhoto} from './encode';
+import {readPhoto, savePhoto} from './photos';
+
+const PhotoRef = v.object({photoRef: Id});
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const file = await request.file();
+    if (file?.fieldname === 'photo') return await file.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new Refusal(
+        'too_large',
+        `A photo can be ${MAX_PHOTO_BYTES / 2 ** 20} MB at most.`,
+      );
+    }
+  }
+  throw new Refusal(
+    'invalid_request',
+    'Send the file as multipart form data, in the field “photo”.',
+  );
+}
+
+export const mediaRoutes: Routes = async app => {
+  const {db, write} = app.store;
+  await app.register(multipart, {
+    limits: {fileSize: MAX_PHOTO_BYTES, files: 1, parts: 10, fieldSize: 1024},
+  });
+
+  app.post(
+    '/media',
+    {
+      schema: {
+        summary: 'Upload a JPEG, PNG or WebP photo',
+        response: {200: PhotoRef},
+      },
+    },
+    async request => {
+      const jpeg = await encodePhoto(await readUpload(request));
+      return {photoRef: await write(tx => savePhoto(tx, request.user.id, jpeg))};
+    },
+  );
+
+  app.get(
+    '/media/:photoRef',
+    {schema: {summary: 'A photo, as JPEG', params: PhotoRef}},
+    async ({user, params}, reply) => {
+      const jpeg = await readPhoto(db, params.photoRef, user.id);
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=86400, immutable')
+        .send(jpeg);
+    },
+  );
+};
