@@ -11,6 +11,7 @@ import {SetAreaScreen} from '../screens/SetArea';
 import {colors, textStyles} from '../theme';
 import type {StackRoutes} from './routes';
 import {Tabs} from './Tabs';
+import {withTrackingBar} from './withTrackingBar';
 
 const titles = defineMessages({
   Tabs: {id: 'screens.tabs', defaultMessage: 'Community Search'},
@@ -41,18 +42,20 @@ export function Screens(): ReactNode {
         component={Tabs}
         options={{headerShown: false}}
       />
-      <Stack.Screen name="SetArea" component={SetAreaScreen} />
-      <Stack.Screen name="CreateSos" component={CreateSosScreen} />
-      <Stack.Screen name="EditSos" component={EditSosScreen} />
       <Stack.Screen
         name="AlertMap"
         component={AlertMapScreen}
         getId={({params}) => params.alertId}
         options={{headerShown: false}}
       />
-      <Stack.Screen name="AddClue" component={AddClueScreen} />
-      <Stack.Screen name="ClueList" component={ClueListScreen} />
-      <Stack.Screen name="ClueDetail" component={ClueDetailScreen} />
+      <Stack.Group screenLayout={withTrackingBar}>
+        <Stack.Screen name="SetArea" component={SetAreaScreen} />
+        <Stack.Screen name="CreateSos" component={CreateSosScreen} />
+        <Stack.Screen name="EditSos" component={EditSosScreen} />
+        <Stack.Screen name="AddClue" component={AddClueScreen} />
+        <Stack.Screen name="ClueList" component={ClueListScreen} />
+        <Stack.Screen name="ClueDetail" component={ClueDetailScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

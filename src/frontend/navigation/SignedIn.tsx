@@ -5,6 +5,7 @@ import {ErrorState, LoadingState} from '../components/ScreenState';
 import {useAccountQuery} from '../hooks/server/account';
 import {useAreaQuery} from '../hooks/server/area';
 import {useStayConnected} from '../hooks/useStayConnected';
+import {Notifications} from '../notifications/Notifications';
 import {WelcomeScreen} from '../screens/Welcome';
 import {linking} from './linking';
 import {navigationRef} from './navigationRef';
@@ -32,7 +33,9 @@ export function SignedIn(): ReactNode {
       linking={linking}
       theme={navigationTheme}>
       <BottomSheetModalProvider>
-        <Screens />
+        <Notifications>
+          <Screens />
+        </Notifications>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

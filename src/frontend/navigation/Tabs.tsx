@@ -11,6 +11,7 @@ import {MyAlertsScreen} from '../screens/MyAlerts';
 import {SettingsScreen} from '../screens/Settings';
 import {colors, textStyles} from '../theme';
 import type {TabRoutes} from './routes';
+import {withTrackingBar} from './withTrackingBar';
 
 const titles = defineMessages({
   Feed: {id: 'tabs.feed', defaultMessage: 'Feed'},
@@ -39,7 +40,9 @@ export function Tabs(): ReactNode {
     ),
   });
   return (
-    <Tab.Navigator screenOptions={({route}) => optionsOf(route.name)}>
+    <Tab.Navigator
+      screenLayout={withTrackingBar}
+      screenOptions={({route}) => optionsOf(route.name)}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="MyAlerts" component={MyAlertsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

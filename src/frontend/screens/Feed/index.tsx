@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {LoadingState} from '../../components/ScreenState';
 import {useArea} from '../../hooks/server/area';
 import {defineMessages} from '../../messages';
+import {MissedAlertsBanner} from '../../notifications/MissedAlertsBanner';
 import {columnStyle, space} from '../../theme';
 import {AskForArea} from './AskForArea';
 import {NearbyAlerts} from './NearbyAlerts';
@@ -20,6 +21,7 @@ export function FeedScreen(): ReactNode {
   const area = useArea();
   return (
     <View style={styles.screen}>
+      <MissedAlertsBanner />
       {area === undefined && <LoadingState />}
       {area === null && <AskForArea />}
       {area && <NearbyAlerts area={area} />}
