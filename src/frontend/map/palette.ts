@@ -6,6 +6,7 @@ export const MAP_COLORS = {
   /** The opposite of the ground's lilac, and used for nothing else. */
   gap: '#FFD21F',
   clue: '#E86826',
+  device: '#0066FF',
   ink: '#111111',
   halo: '#FFFFFF',
 } as const;

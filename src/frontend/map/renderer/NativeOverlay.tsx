@@ -1,11 +1,19 @@
 import Mapbox from '@rnmapbox/maps';
-import {memo, useSyncExternalStore, type ComponentType} from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useSyncExternalStore,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import {ceilingOf} from '../base/style';
 import type {Layer, Overlay} from '../types';
 import {layerId} from './contract';
 
 type LayerProps = {
   id: string;
+  sourceID: string;
   belowLayerID: string;
   filter: unknown;
   style: object;
@@ -19,30 +27,44 @@ const COMPONENTS = {
   symbol: Mapbox.SymbolLayer,
 } as unknown as Record<Layer['type'], ComponentType<LayerProps>>;
 
-/** Memoised, because a `ShapeSource` serialises its whole shape at every render. */
-export const NativeOverlay = memo(function NativeOverlay({
-  id,
-  data,
-  layers,
-}: Overlay) {
+const LayersContext = createContext<readonly Layer[]>([]);
+
+/**
+ * A `ShapeSource` serialises its whole shape at every render. So the layers reach
+ * their place inside it by context, and a restyle does not render it.
+ */
+export function NativeOverlay({id, data, layers}: Overlay): ReactNode {
+  return (
+    <LayersContext value={layers}>
+      <Source id={id} data={data} />
+    </LayersContext>
+  );
+}
+
+const Source = memo(function Source({id, data}: Omit<Overlay, 'layers'>) {
   const shape = useSyncExternalStore(data.subscribe, data.getState);
   return (
     <Mapbox.ShapeSource id={id} shape={shape}>
-      {layers.map(layer => {
-        const Component = COMPONENTS[layer.type];
-        return (
-          <Component
-            key={layer.name}
-            id={layerId(id, layer)}
-            belowLayerID={ceilingOf(layer.level)}
-            filter={layer.filter}
-            style={toNativeStyle(layer)}
-          />
-        );
-      })}
+      <Layers sourceID={id} />
     </Mapbox.ShapeSource>
   );
 });
+
+function Layers({sourceID}: {sourceID: string}): ReactNode {
+  return use(LayersContext).map(layer => {
+    const Component = COMPONENTS[layer.type];
+    return (
+      <Component
+        key={layer.name}
+        id={layerId(sourceID, layer)}
+        sourceID={sourceID}
+        belowLayerID={ceilingOf(layer.level)}
+        filter={layer.filter}
+        style={toNativeStyle(layer)}
+      />
+    );
+  });
+}
 
 /** @rnmapbox/maps takes paint and layout together, with `line-width` as `lineWidth`. */
 function toNativeStyle({paint, layout}: Layer): object {
