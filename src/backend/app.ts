@@ -5,14 +5,18 @@ import {SERVER_TIME_HEADER} from '../common/schemas/serverInfo';
 import {accountRoutes} from './accounts/routes';
 import {requireSession} from './accounts/sessions';
 import {alertRoutes} from './alerts/routes';
+import {clueRoutes} from './clues/routes';
 import type {Config} from './config';
 import type {Store} from './db/store';
+import {housekeeping} from './housekeeping';
 import {errorReplies} from './http/errors';
 import {infoRoutes} from './http/infoRoutes';
 import {openApi} from './http/openApi';
 import {validation} from './http/validation';
 import {webApp} from './http/webApp';
 import {liveRoutes, liveSockets} from './live/routes';
+import {mediaRoutes} from './media/routes';
+import {moderationRoutes} from './moderation/routes';
 import {signInRoutes} from './signIn/routes';
 import {trackingRoutes} from './tracking/routes';
 
@@ -60,7 +64,11 @@ export function buildApp(config: Config, store: Store): FastifyInstance {
     signedIn.register(accountRoutes);
     signedIn.register(alertRoutes);
     signedIn.register(trackingRoutes);
+    signedIn.register(clueRoutes);
+    signedIn.register(mediaRoutes);
+    signedIn.register(moderationRoutes);
     signedIn.register(liveRoutes);
   });
+  app.register(housekeeping);
   return app;
 }

@@ -30,6 +30,6 @@ export async function housekeeping(app: FastifyInstance): Promise<void> {
   const tidy = () =>
     app.store.write(eraseLeftovers).catch(error => app.log.error(error.stack));
   await tidy();
-  const timer = setInterval(tidy, HOUR_MS).unref();
-  app.addHook('onClose', () => clearInterval(timer));
+  const timer = setInterval(tidy, HOUR_MS);
+  app.addHook('onClose', async () => clearInterval(timer));
 }

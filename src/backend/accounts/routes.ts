@@ -1,5 +1,7 @@
 import {AccountEdit, User} from '../../common/schemas/account';
 import type {Routes} from '../http/validation';
+import {revokeGrant} from '../signIn/identities';
+import {deleteAccount} from './deleteAccount';
 import {editUser, presentUser} from './users';
 
 export const accountRoutes: Routes = async app => {
@@ -22,6 +24,20 @@ export const accountRoutes: Routes = async app => {
     },
     async ({user, body}) =>
       presentUser(await store.write(tx => editUser(tx, user.id, body))),
+  );
+
+  app.delete(
+    '/account',
+    {
+      schema: {
+        summary: 'Delete the account with its alerts, tracks and photos',
+      },
+    },
+    async ({user}, reply) => {
+      await revokeGrant(app, user);
+      await store.write(tx => deleteAccount(tx, user.id));
+      return reply.code(204).send();
+    },
   );
 
   app.delete(

@@ -5,7 +5,8 @@ import {toIso} from '../../common/time';
 import {cellOf} from '../db/cells';
 import {lockUser} from '../db/locks';
 import type {Tx} from '../db/store';
-import type {UserRow} from '../db/tables';
+import type {Db, UserRow} from '../db/tables';
+import {Refusal} from '../http/refusal';
 
 export function createUser(
   {db, now}: Tx,
@@ -58,4 +59,13 @@ export function presentUser(user: UserRow): User {
     isGuest: user.provider === 'guest',
     createdAt: toIso(user.createdAt),
   };
+}
+
+export async function requireUser(db: Db, id: string): Promise<void> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!user) throw new Refusal('not_found', 'That account no longer exists.');
 }

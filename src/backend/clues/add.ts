@@ -23,17 +23,17 @@ async function requireAccepted(
   userId: string,
   at: number,
 ) {
-  if (alert.status !== 'open' && acceptsRecord(alert, at, now)) {
-    const isInsider = await db
-      .selectFrom('alerts')
-      .select('id')
-      .where('id', '=', alert.id)
-      .where(eb => eb('creatorId', '=', userId).or(isJoinedBy(userId)))
-      .executeTakeFirst();
-    if (isInsider) return;
+  if (alert.status === 'open') {
+    await openSearch(db, alert.id, userId, now);
+    return;
   }
-  await openSearch(db, alert.id, userId, now);
-  if (alert.status !== 'open') throw searchEnded();
+  const isInsider = await db
+    .selectFrom('alerts')
+    .select('id')
+    .where('id', '=', alert.id)
+    .where(eb => eb('creatorId', '=', userId).or(isJoinedBy(userId)))
+    .executeTakeFirst();
+  if (!isInsider || !acceptsRecord(alert, at, now)) throw searchEnded();
 }
 
 /** Gives the clue's id. Repeating the call with that id changes nothing. */
@@ -51,7 +51,8 @@ export async function addClue(
     .select(['authorId', 'alertId'])
     .where('id', '=', id)
     .executeTakeFirst();
-  if (existing?.authorId === authorId && existing.alertId === alertId) return id;
+  if (existing?.authorId === authorId && existing.alertId === alertId)
+    return id;
   if (existing) throw new Refusal('id_taken', 'That id is already in use.');
 
   const createdAt = time ? Math.max(0, Math.min(Date.parse(time), now)) : now;

@@ -10,6 +10,7 @@ export async function lockClue({db}: Tx, id: string): Promise<ClueRow> {
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
-  if (!clue) throw new Refusal('not_found', 'This clue is no longer available.');
+  if (!clue)
+    throw new Refusal('not_found', 'This clue is no longer available.');
   return clue;
 }

@@ -63,7 +63,10 @@ export async function erasePhotosOf({db}: Tx, alertId: string): Promise<void> {
         .select('photoRef')
         .where('id', '=', alertId)
         .union(
-          eb.selectFrom('clues').select('photoRef').where('alertId', '=', alertId),
+          eb
+            .selectFrom('clues')
+            .select('photoRef')
+            .where('alertId', '=', alertId),
         ),
     )
     .where(eb => eb.not(isShownBy(sql`"alertId" <> ${alertId}`)))

@@ -15,7 +15,9 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
     const file = await request.file();
     if (file?.fieldname === 'photo') return await file.toBuffer();
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+    if (
+      error instanceof request.server.multipartErrors.RequestFileTooLargeError
+    ) {
       throw new Refusal(
         'too_large',
         `A photo can be ${MAX_PHOTO_BYTES / 2 ** 20} MB at most.`,
@@ -44,7 +46,9 @@ export const mediaRoutes: Routes = async app => {
     },
     async request => {
       const jpeg = await encodePhoto(await readUpload(request));
-      return {photoRef: await write(tx => savePhoto(tx, request.user.id, jpeg))};
+      return {
+        photoRef: await write(tx => savePhoto(tx, request.user.id, jpeg)),
+      };
     },
   );
 

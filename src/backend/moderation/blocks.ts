@@ -77,7 +77,10 @@ export async function withdrawPenalties(
   for (const {blockedId} of withdrawn) await recountTrust(tx, blockedId);
 }
 
-export async function listBlocks(db: Db, blockerId: string): Promise<BlockList> {
+export async function listBlocks(
+  db: Db,
+  blockerId: string,
+): Promise<BlockList> {
   const rows = await db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
