@@ -1,0 +1,67 @@
+import {button, expect, test} from './support/test';
+
+const path = '/app/settings';
+
+test('name, contact, radius and the notification toggle are kept on the server', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.signUp('Neighbour');
+  const page = await openApp(user, {path});
+  await page.getByLabel('Display name').fill(' 山田 ');
+  await page.getByLabel('Contact (optional)').fill('x'.repeat(61));
+  await button(page, 'Save').click();
+  await expect(
+    page.getByText('The contact can be 60 characters at most.'),
+  ).toBeVisible();
+  await page.getByLabel('Contact (optional)').fill('+1 555 0100');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Saved')).toBeVisible();
+
+  await page.getByRole('switch').click();
+  await button(page, 'Larger radius').click();
+  await button(page, 'Larger radius').click();
+  await expect
+    .poll(() => user.get('/account'))
+    .toMatchObject({
+      displayName: '山田',
+      contact: '+1 555 0100',
+      notifyRadiusM: 7000,
+      notificationsOn: false,
+    });
+});
+
+test('a change that cannot be saved is shown as failed, and what was typed stays', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.signUp('Neighbour'), {path});
+  await page.getByLabel('Display name').fill('New name');
+  await server.stop();
+  await button(page, 'Save').click();
+  await page.getByRole('switch').click();
+  await expect(page.getByText('The server cannot be reached')).toHaveCount(2);
+  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(page.getByLabel('Display name')).toHaveValue('New name');
+});
+
+test('deleting the account asks first, then leaves nothing on the server or the device', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.signUp('Neighbour');
+  const page = await openApp(user, {path});
+  const dialog = page.getByRole('dialog');
+  await button(page, 'Delete account').click();
+  await button(dialog, 'Cancel').click();
+  await expect(dialog).toBeHidden();
+  expect((await user.request('GET', '/account')).status).toBe(200);
+
+  await button(page, 'Delete account').click();
+  await button(dialog, 'Delete account').click();
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+  expect((await user.request('GET', '/account')).status).toBe(401);
+  const saved = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(saved).not.toContain(user.id);
+  expect(await saved()).not.toContain(user.token);
+});
