@@ -142,6 +142,18 @@ test('a session lasts 90 days', async () => {
   expect((await user.request('GET', '/account')).status).toBe(401);
 });
 
+test("deleting an account revokes Apple's grant, and the identity then starts afresh", async () => {
+  const first = actAs(server.url, await signIn('apple'));
+  await first.delete('/account');
+  expect(provider.revoked).toBe(1);
+  const second = actAs(server.url, await signIn('apple'));
+  expect(second.id).not.toBe(first.id);
+
+  provider.close();
+  await second.delete('/account');
+  expect((await second.request('GET', '/account')).status).toBe(401);
+});
+
 test('with a provider set, guests are off even on loopback', async () => {
   expect((await server.request('GET', '/config')).body.signIn).toEqual([
     'google',

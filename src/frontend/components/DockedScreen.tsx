@@ -1,21 +1,27 @@
-import {useState, type ReactNode} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, columnStyle, space} from '../theme';
 
-type Props = {children: ReactNode; dock?: ReactNode};
+type Props = {
+  children: ReactNode;
+  dock?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+};
 
 /** Content that scrolls above docked buttons. Both stay clear of the keyboard. */
-export function DockedScreen({children, dock}: Props): ReactNode {
+export function DockedScreen({children, dock, scrollRef}: Props): ReactNode {
   const {bottom} = useSafeAreaInsets();
   const [dockHeight, setDockHeight] = useState(0);
   return (
     <View style={[styles.screen, {paddingBottom: bottom}]}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={dockHeight + 2 * space.large}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {defineMessages} from '../messages';
 import {FeedScreen} from '../screens/Feed';
@@ -25,15 +26,20 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog-outline',
 };
 
+const TAB_BAR_HEIGHT = 58;
+
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
   const {formatMessage} = useIntl();
+  const {bottom} = useSafeAreaInsets();
   const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     title: formatMessage(titles[name]),
     headerTitleStyle: textStyles.heading,
     headerTitleAlign: 'center',
     tabBarAccessibilityLabel: formatMessage(titles[name]),
+    tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
+    tabBarLabelStyle: textStyles.tiny,
     tabBarInactiveTintColor: colors.secondary,
     tabBarIcon: ({focused}) => (
       <Icon name={ICONS[name]} color={focused ? 'action' : 'secondary'} />
