@@ -72,6 +72,9 @@ test('a device without location sets its area on a map', async ({
   const page = await openApp(user);
   await expect(page.getByText('will be missed')).toBeVisible();
   await button(page, 'Set my area').click();
+  await button(page, 'Type coordinates').click();
+  await page.getByLabel('Latitude, longitude').fill('37.7° N, 122.4° W');
+  await button(page, 'Place the pin').click();
   await lookAt(page, PIN, 13);
   await tapMap(page, PIN);
   await button(page, 'Use this area').click();

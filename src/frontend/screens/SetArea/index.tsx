@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {DockedScreen} from '../../components/DockedScreen';
 import {Text} from '../../components/Text';
+import {TypeCoordinates} from '../../components/TypeCoordinates';
 import {useAccount} from '../../hooks/server/account';
 import {useArea, useSetArea} from '../../hooks/server/area';
 import {PlacePicker} from '../../map/PlacePicker';
@@ -43,6 +44,7 @@ export function SetAreaScreen({navigation}: ScreenProps<'SetArea'>): ReactNode {
         radiusM={notifyRadiusM}
         style={{flexGrow: 1}}
       />
+      <TypeCoordinates onChange={setPlace} />
     </DockedScreen>
   );
 }
