@@ -43,7 +43,7 @@ type Props = {
   insets?: Insets;
   isStill?: boolean;
   onTap(tap: MapTap): void;
-  onUserMove?(): void;
+  onCameraChange?(camera: Camera, isByUser: boolean): void;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -56,7 +56,7 @@ export function MapCanvas({
   insets = UNCOVERED,
   isStill = false,
   onTap,
-  onUserMove,
+  onCameraChange,
   style,
 }: Props): ReactNode {
   const renderer = useRef<RendererHandle>(null);
@@ -70,6 +70,11 @@ export function MapCanvas({
 
   const fitting = (circle: Zone) =>
     cameraFitting(circle, {...size.current, ...insets});
+
+  function reportCamera(next: Camera, isByUser: boolean) {
+    camera.setState(next);
+    onCameraChange?.(next, isByUser);
+  }
 
   useImperativeHandle(ref, () => {
     const moveTo = (to: Camera) =>
@@ -91,8 +96,9 @@ export function MapCanvas({
         if (layout.width === 0 || layout.height === 0) return;
         size.current = layout;
         if (initialCamera) return;
-        camera.setState(opensOn ? fitting(opensOn) : WORLD);
-        setInitialCamera(camera.getState());
+        const first = opensOn ? fitting(opensOn) : WORLD;
+        setInitialCamera(first);
+        reportCamera(first, false);
       }}>
       {initialCamera && (
         <>
@@ -105,10 +111,7 @@ export function MapCanvas({
             insets={insets}
             label={label}
             onTap={onTap}
-            onCameraChange={(next, isByUser) => {
-              camera.setState(next);
-              if (isByUser) onUserMove?.();
-            }}
+            onCameraChange={reportCamera}
           />
           <ScaleBar camera={camera} insets={insets} />
         </>

@@ -24,6 +24,8 @@ const messages = defineMessages({
 
 /** How much is shown around a pin that has no circle. */
 const SURROUNDINGS_M = 250;
+/** And around an area that is only roughly known. */
+const AREA_M = 1500;
 /** Leaves room around the circle, to tap beside it. */
 const BREATHING_ROOM = 1.15;
 
@@ -34,6 +36,8 @@ type Props = {
   radiusM?: number;
   /** A search's circle, shown for bearings. */
   zone?: Zone;
+  /** Where to open while there is no pin. */
+  around?: LatLon | null;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -43,6 +47,7 @@ export function PlacePicker({
   onChange,
   radiusM,
   zone,
+  around,
   style,
 }: Props): ReactNode {
   const {formatMessage} = useIntl();
@@ -53,8 +58,11 @@ export function PlacePicker({
   );
   const searched = useCircle(zone);
   const circle = radiusM === undefined ? searched : pin;
+  const area = useCircle(
+    !value && around ? {...around, radiusM: AREA_M} : null,
+  );
   const opensOn =
-    searched ?? (pin && {...pin, radiusM: pin.radiusM * BREATHING_ROOM});
+    searched ?? (pin ? {...pin, radiusM: pin.radiusM * BREATHING_ROOM} : area);
 
   const overlays = useMemo(
     () => [
@@ -70,10 +78,10 @@ export function PlacePicker({
   });
   useEffect(() => {
     const wasTapped =
-      pin?.lat === tapped.current?.lat && pin?.lon === tapped.current?.lon;
+      pin && pin.lat === tapped.current?.lat && pin.lon === tapped.current.lon;
     tapped.current = null;
     if (!wasTapped) showPin();
-  }, [pin]);
+  }, [pin, area]);
 
   return (
     <MapCanvas

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {ceilingOf} from '../base/style';
 import type {Layer, Overlay} from '../types';
-import {layerId} from './contract';
+import {layerId, SOURCE_MAX_ZOOM} from './contract';
 
 type LayerProps = {
   id: string;
@@ -44,7 +44,7 @@ export function NativeOverlay({id, data, layers}: Overlay): ReactNode {
 const Source = memo(function Source({id, data}: Omit<Overlay, 'layers'>) {
   const shape = useSyncExternalStore(data.subscribe, data.getState);
   return (
-    <Mapbox.ShapeSource id={id} shape={shape}>
+    <Mapbox.ShapeSource id={id} shape={shape} maxZoomLevel={SOURCE_MAX_ZOOM}>
       <Layers sourceID={id} />
     </Mapbox.ShapeSource>
   );

@@ -11,6 +11,9 @@ export const TAP_REACH = 18;
 /** Where the scale bar and the base map's credit sit, from the corner that is not covered. */
 export const ORNAMENTS = {left: 12, creditBottom: 4, scaleBottom: 30} as const;
 
+/** Any finer, and the swath would be cut at the edges of tiles in the far north. */
+export const SOURCE_MAX_ZOOM = 17;
+
 export type MapTap = {
   place: LatLon;
   /** The properties of the overlays' features under the finger, topmost first. */

@@ -1,7 +1,7 @@
 import type {AddLayerObject, GeoJSONSource, Map as WebMap} from 'maplibre-gl';
 import {ceilingOf} from '../base/style';
 import type {Layer, Overlay} from '../types';
-import {layerId} from './contract';
+import {layerId, SOURCE_MAX_ZOOM} from './contract';
 
 export type OverlayDrawing = {
   update(overlays: readonly Overlay[]): void;
@@ -19,7 +19,12 @@ export function drawOverlays(map: WebMap): OverlayDrawing {
     const send = () =>
       map.getSource<GeoJSONSource>(id)?.setData(data.getState());
     if (map.getSource(id)) void send();
-    else map.addSource(id, {type: 'geojson', data: data.getState()});
+    else
+      map.addSource(id, {
+        type: 'geojson',
+        data: data.getState(),
+        maxzoom: SOURCE_MAX_ZOOM,
+      });
     return data.subscribe(send);
   }
 
