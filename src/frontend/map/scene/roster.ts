@@ -107,7 +107,10 @@ export function createRoster(viewerId: string | null, nearLon: number): Roster {
       recorded.clear();
       for (const {participationId, points} of own) {
         const trail = held.get(participationId) ?? createTrail(nearLon);
-        patchTrail(trail, 0, points);
+        // A change to the past makes new points of all that follow it.
+        const count = trail.points.length;
+        const from = trail.points.at(-1) === points[count - 1] ? count : 0;
+        patchTrail(trail, from, points.slice(from));
         recorded.set(participationId, trail);
       }
       touch(viewerId);
