@@ -1,6 +1,31 @@
-import type {ReactNode} from 'react';
-import {LoadingState} from '../../components/ScreenState';
+import {useState, type ReactNode} from 'react';
+import {ErrorState, LoadingState} from '../../components/ScreenState';
+import {useSearch, useSearchWatch} from '../../hooks/useSearch';
+import type {ScreenProps} from '../../navigation/routes';
+import {ClueForm} from './ClueForm';
 
-export function AddClueScreen(): ReactNode {
-  return <LoadingState />;
+export function AddClueScreen({
+  route,
+  navigation,
+}: ScreenProps<'AddClue'>): ReactNode {
+  const {alertId} = route.params;
+  const {refresh} = useSearchWatch(alertId);
+  const {search, error} = useSearch(alertId);
+  // The form outlives its search, so that a deletion does not wipe what was typed.
+  const [lastSeen, setLastSeen] = useState(search?.alert);
+  if (search && search.alert !== lastSeen) setLastSeen(search.alert);
+
+  if (!lastSeen)
+    return error ? (
+      <ErrorState error={error} onRetry={refresh} />
+    ) : (
+      <LoadingState />
+    );
+  return (
+    <ClueForm
+      alert={lastSeen}
+      isOpen={search?.alert.status === 'open'}
+      onSaved={() => navigation.popTo('AlertMap', {alertId})}
+    />
+  );
 }

@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {formatAge} from '../format';
+import type {ShownClue} from '../hooks/server/clues';
+import {useNow} from '../hooks/useNow';
+import {CLUE_ICONS, clueKindNames, queuedStateNames} from './clueKinds';
+import {ListRow} from './ListRow';
+import {Text} from './Text';
+
+export function ClueRow({clue}: {clue: ShownClue}): ReactNode {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const age = formatAge(intl, Date.parse(clue.createdAt), useNow());
+  const {alertId, queued} = clue;
+  return (
+    <ListRow
+      icon={CLUE_ICONS[clue.kind]}
+      iconColor="accent"
+      title={`${intl.formatMessage(clueKindNames[clue.kind])} · ${age}`}
+      onPress={() =>
+        navigation.navigate('ClueDetail', {alertId, clueId: clue.id})
+      }>
+      <Text numberOfLines={3}>{clue.note}</Text>
+      {queued ? (
+        <Text
+          variant="smallLabel"
+          color={queued.state === 'refused' ? 'danger' : 'text'}>
+          {intl.formatMessage(queuedStateNames[queued.state], {
+            reason: queued.reason,
+          })}
+        </Text>
+      ) : (
+        <Text variant="small" color="secondary">
+          {[clue.authorName, clue.authorContact].filter(Boolean).join(' · ')}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

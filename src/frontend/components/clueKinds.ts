@@ -1,0 +1,20 @@
+import {defineMessages} from '../messages';
+
+export {CLUE_GLYPHS as CLUE_ICONS} from '../map/palette';
+
+export const clueKindNames = defineMessages({
+  sighting: {id: 'clueKind.sighting', defaultMessage: 'Sighting'},
+  clue: {id: 'clueKind.clue', defaultMessage: 'Clue'},
+  found: {id: 'clueKind.found', defaultMessage: 'Found'},
+  comment: {id: 'clueKind.comment', defaultMessage: 'Comment'},
+});
+
+/** For the user's own clues that the server does not yet have in full. */
+export const queuedStateNames = defineMessages({
+  waiting: {id: 'queuedClue.waiting', defaultMessage: 'Waiting to send'},
+  sendingPhoto: {
+    id: 'queuedClue.sendingPhoto',
+    defaultMessage: 'Sent. Its photo is waiting to send',
+  },
+  refused: {id: 'queuedClue.refused', defaultMessage: 'Not sent: {reason}'},
+});

@@ -1,0 +1,53 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {Keyboard} from 'react-native';
+import {defineMessages} from '../../messages';
+import {useCloseWarning} from '../../platform/closeWarning';
+import {ConfirmSheet} from '../ConfirmSheet';
+
+const messages = defineMessages({
+  title: {id: 'leaveForm.title', defaultMessage: 'Discard what you entered?'},
+  message: {id: 'leaveForm.message', defaultMessage: 'It has not been saved.'},
+  discard: {id: 'leaveForm.discard', defaultMessage: 'Discard'},
+});
+
+type Props = {
+  isDirty: boolean;
+  isSaved: boolean;
+  /** Leaves the form. Called once it is saved, and so no longer guarded. */
+  onSaved(): void;
+};
+
+/** Asks before a form's screen is closed with something unsaved on it. */
+export function LeaveQuestion({isDirty, isSaved, onSaved}: Props): ReactNode {
+  const {formatMessage} = useIntl();
+  const navigation = useNavigation();
+  const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
+  const isAtStake = isDirty && !isSaved;
+  useCloseWarning(isAtStake);
+  usePreventRemove(isAtStake, ({data}) => {
+    Keyboard.dismiss();
+    setWayOut(data.action);
+  });
+  const leave = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) leave();
+  }, [isSaved]);
+
+  return (
+    <ConfirmSheet
+      open={wayOut !== null}
+      onClose={() => setWayOut(null)}
+      icon="pencil-off"
+      title={formatMessage(messages.title)}
+      message={formatMessage(messages.message)}
+      confirmLabel={formatMessage(messages.discard)}
+      onConfirm={() => wayOut && navigation.dispatch(wayOut)}
+    />
+  );
+}

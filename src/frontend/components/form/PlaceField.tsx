@@ -1,0 +1,78 @@
+import {useMutation} from '@tanstack/react-query';
+import type {ComponentProps, ReactNode} from 'react';
+import {useController, type FieldValues} from 'react-hook-form';
+import {useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import type {LatLon} from '../../../common/geo';
+import {PlacePicker} from '../../map/PlacePicker';
+import {defineMessages} from '../../messages';
+import {askForCurrentPlace} from '../../platform/location';
+import {Button} from '../Button';
+import {ErrorText} from '../ErrorText';
+import {TypeCoordinates} from '../TypeCoordinates';
+import {Field, type FieldOf} from './Field';
+
+const messages = defineMessages({
+  place: {
+    id: 'placeField.place',
+    defaultMessage: 'Tap the map to place the pin.',
+  },
+  move: {id: 'placeField.move', defaultMessage: 'Tap the map to move the pin.'},
+  locate: {id: 'placeField.locate', defaultMessage: 'Use my position'},
+  unknown: {
+    id: 'placeField.unknown',
+    defaultMessage: 'Your exact position is not known. Tap the map instead.',
+  },
+});
+
+type Props = {label: string} & Omit<
+  ComponentProps<typeof PlacePicker>,
+  'value' | 'onChange' | 'style'
+>;
+
+export function PlaceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  ...picker
+}: FieldOf<Values, Output> & Props): ReactNode {
+  const {formatMessage} = useIntl();
+  const {
+    field: {ref, value, onChange},
+    fieldState: {error},
+  } = useController({control, name});
+  const locate = useMutation({
+    async mutationFn() {
+      const place = await askForCurrentPlace();
+      if (!place) throw new Error(formatMessage(messages.unknown));
+      return place;
+    },
+  });
+  function choose(place: LatLon) {
+    // A position that is still on its way must not undo the choice.
+    locate.reset();
+    onChange(place);
+  }
+  const hint = formatMessage(value ? messages.move : messages.place);
+  return (
+    <Field ref={ref} label={label} hint={hint} error={error && hint}>
+      <PlacePicker
+        {...picker}
+        value={value ?? null}
+        onChange={choose}
+        style={styles.map}
+      />
+      <ErrorText error={locate.error} />
+      <Button
+        variant="text"
+        icon="crosshairs-gps"
+        label={formatMessage(messages.locate)}
+        busy={locate.isPending}
+        onPress={() => locate.mutate(undefined, {onSuccess: onChange})}
+      />
+      <TypeCoordinates onChange={choose} />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({map: {height: 260, borderRadius: 6}});

@@ -1,0 +1,113 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  AlertList,
+  type Alert,
+  type AlertEdit,
+  type NewAlert,
+} from '../../../common/schemas/alert';
+import {useClient} from '../../contexts/ClientContext';
+import {uploadPhoto} from '../../photos/upload';
+import {ApiError} from '../../sync/apiError';
+import {keptValue} from './kept';
+
+/** The start of every list of alerts' key. */
+export const ALERTS_KEY = ['alerts'];
+const OWN_KEY = [...ALERTS_KEY, 'own'];
+
+/** The fields of `wanted` that `held` does not already have. */
+export function changedFields<Fields extends object>(
+  held: Partial<Record<keyof Fields, unknown>>,
+  wanted: Fields,
+): Partial<Fields> {
+  return Object.fromEntries(
+    Object.entries(wanted).filter(
+      ([name, value]) => held[name as keyof Fields] !== value,
+    ),
+  ) as Partial<Fields>;
+}
+
+/** Fetches only while `isShown`, and again each time that it becomes so. */
+export function useOwnAlerts(isShown = true): UseQueryResult<AlertList> {
+  const {api, userId} = useClient();
+  const kept = keptValue(userId, 'ownAlerts', AlertList);
+  return useQuery({
+    queryKey: OWN_KEY,
+    queryFn: async ({signal}) =>
+      kept.keep((await api.get<AlertList>('/account/alerts', {signal})).data),
+    initialData: kept.read,
+    enabled: isShown,
+  });
+}
+
+/** Shows a change in the lists at once, since the signal may not last until they are fetched again. */
+function useShowInLists(): (id: string, alert: Alert | null) => void {
+  const queryClient = useQueryClient();
+  return (id, alert) => {
+    queryClient.setQueriesData<AlertList>(
+      {queryKey: ALERTS_KEY},
+      list =>
+        list && {
+          alerts: list.alerts.flatMap(held =>
+            held.id !== id ? [held] : alert ? [{...held, ...alert}] : [],
+          ),
+        },
+    );
+    void queryClient.invalidateQueries({queryKey: ALERTS_KEY});
+  };
+}
+
+/** Safe to repeat with the same id, as after a lost reply. */
+export function usePublishAlert(): UseMutationResult<
+  Alert,
+  Error,
+  NewAlert & {id: string}
+> {
+  const {api} = useClient();
+  const showInLists = useShowInLists();
+  return useMutation({
+    async mutationFn(wanted) {
+      const {data: held} = await api.post<Alert>('/alerts', wanted);
+      // If an earlier try did arrive, the server has that version: perhaps with the pin on a home.
+      const edit = changedFields(held, wanted);
+      if (Object.keys(edit).length === 0) return held;
+      return (await api.patch<Alert>(`/alerts/${held.id}`, edit)).data;
+    },
+    onSuccess: alert => showInLists(alert.id, alert),
+  });
+}
+
+/** Edits or resolves. `photoUri` is a new photo, uploaded first. */
+export function useEditAlert(
+  alertId: string,
+): UseMutationResult<Alert, Error, AlertEdit & {photoUri?: string}> {
+  const {api} = useClient();
+  const showInLists = useShowInLists();
+  return useMutation({
+    async mutationFn({photoUri, ...edit}) {
+      if (photoUri) edit.photoRef = await uploadPhoto(api, photoUri);
+      return (await api.patch<Alert>(`/alerts/${alertId}`, edit)).data;
+    },
+    onSuccess: alert => showInLists(alertId, alert),
+  });
+}
+
+export function useDeleteAlert(
+  alertId: string,
+): UseMutationResult<unknown, Error, void> {
+  const {api} = useClient();
+  const showInLists = useShowInLists();
+  return useMutation({
+    mutationFn: () =>
+      api.delete(`/alerts/${alertId}`).catch(error => {
+        // An earlier try arrived, and only its reply was lost.
+        if (ApiError.from(error).code !== 'not_found') throw error;
+      }),
+    onSuccess: () => showInLists(alertId, null),
+  });
+}

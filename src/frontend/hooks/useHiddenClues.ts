@@ -1,0 +1,61 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import * as v from 'valibot';
+import {Clue} from '../../common/schemas/clue';
+import {Id, Time} from '../../common/schemas/fields';
+import {toIso} from '../../common/time';
+import {useClient} from '../contexts/ClientContext';
+import {keptValue} from './server/kept';
+
+/** With enough of the clue to recognise it in Settings. The server never hears of it. */
+const LocalHide = v.object({
+  clueId: Id,
+  hiddenAt: Time,
+  ...v.pick(Clue, ['kind', 'note']).entries,
+});
+type LocalHide = v.InferOutput<typeof LocalHide>;
+
+const HIDDEN_KEY = ['hiddenClues'];
+
+function useKeptHides() {
+  const kept = keptValue(useClient().userId, 'hiddenClues', v.array(LocalHide));
+  const queryClient = useQueryClient();
+  const read = () => kept.read() ?? [];
+  return {
+    read,
+    without: (id: string) => read().filter(({clueId}) => clueId !== id),
+    save: (hides: LocalHide[]) =>
+      void queryClient.setQueryData(HIDDEN_KEY, kept.keep(hides)),
+  };
+}
+
+/** Latest first. */
+export function useHiddenClues(): LocalHide[] {
+  const {read} = useKeptHides();
+  return useQuery({queryKey: HIDDEN_KEY, queryFn: read, initialData: read})
+    .data;
+}
+
+export function useHideClue(
+  onHidden: () => void,
+): UseMutationResult<void, Error, Clue> {
+  const {clock} = useClient();
+  const {without, save} = useKeptHides();
+  return useMutation({
+    mutationFn: async ({id, kind, note}) =>
+      save([
+        {clueId: id, hiddenAt: toIso(clock.now()), kind, note},
+        ...without(id),
+      ]),
+    onSuccess: onHidden,
+  });
+}
+
+export function useRestoreClue(): UseMutationResult<void, Error, string> {
+  const {without, save} = useKeptHides();
+  return useMutation({mutationFn: async clueId => save(without(clueId))});
+}

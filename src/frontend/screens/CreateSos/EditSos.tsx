@@ -1,0 +1,103 @@
+import {useState, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import type {Alert} from '../../../common/schemas/alert';
+import {Button} from '../../components/Button';
+import {ErrorText} from '../../components/ErrorText';
+import {FormScreen} from '../../components/form/FormScreen';
+import {LeaveQuestion} from '../../components/form/LeaveQuestion';
+import {useIsPreparingPhoto} from '../../components/form/PhotoField';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+} from '../../components/ScreenState';
+import {
+  changedFields,
+  useEditAlert,
+  useOwnAlerts,
+} from '../../hooks/server/alerts';
+import {defineMessages} from '../../messages';
+import type {ScreenProps} from '../../navigation/routes';
+import {SosFields} from './SosFields';
+import {useSosForm, type Sos} from './sosForm';
+
+const messages = defineMessages({
+  save: {id: 'editSos.save', defaultMessage: 'Save'},
+  missing: {
+    id: 'editSos.missing',
+    defaultMessage: 'This is not one of your alerts',
+  },
+  missingHint: {
+    id: 'editSos.missingHint',
+    defaultMessage: 'It may have been deleted.',
+  },
+});
+
+export function EditSosScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditSos'>): ReactNode {
+  const {formatMessage} = useIntl();
+  const {data, error, isFetching, refetch} = useOwnAlerts();
+  const alert = data?.alerts.find(({id}) => id === route.params.alertId);
+  if (alert) return <EditForm alert={alert} onSaved={navigation.goBack} />;
+  if (isFetching) return <LoadingState />;
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  return (
+    <EmptyState
+      icon="bullhorn-outline"
+      title={formatMessage(messages.missing)}
+      message={formatMessage(messages.missingHint)}
+    />
+  );
+}
+
+type Props = {alert: Alert; onSaved(): void};
+
+function EditForm({alert, onSaved}: Props): ReactNode {
+  const {formatMessage} = useIntl();
+  // Only what differs from this is sent, so what was not touched cannot change.
+  const [opened] = useState(alert);
+  const edit = useEditAlert(alert.id);
+  const isPreparingPhoto = useIsPreparingPhoto();
+  const {category, title, description, lat, lon, radiusM, contact, photoRef} =
+    opened;
+  const {control, handleSubmit, formState} = useSosForm({
+    category,
+    title,
+    description,
+    place: {lat, lon},
+    radiusM,
+    contact,
+    photo: photoRef ? {photoRef} : null,
+  });
+
+  function save({place, photo, ...fields}: Sos) {
+    const {uri: photoUri, ...kept} = {uri: undefined, photoRef: null, ...photo};
+    edit.mutate({
+      ...changedFields(opened, {...fields, ...place, ...kept}),
+      photoUri,
+    });
+  }
+
+  return (
+    <FormScreen
+      dock={
+        <>
+          <ErrorText error={edit.error} />
+          <Button
+            label={formatMessage(messages.save)}
+            busy={edit.isPending || isPreparingPhoto}
+            onPress={handleSubmit(save)}
+          />
+          <LeaveQuestion
+            isDirty={formState.isDirty}
+            isSaved={edit.isSuccess}
+            onSaved={onSaved}
+          />
+        </>
+      }>
+      <SosFields control={control} hasEnded={alert.status !== 'open'} />
+    </FormScreen>
+  );
+}
