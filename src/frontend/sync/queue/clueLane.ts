@@ -1,6 +1,7 @@
 import type {AxiosInstance} from 'axios';
 import * as v from 'valibot';
 import {type Clue, CLUE_KINDS} from '../../../common/schemas/clue';
+import {ApiError} from '../apiError';
 import {readStored, writeStored} from '../storage';
 import {type LaneOptions, refusalOf, sendEach} from './lane';
 
@@ -25,6 +26,12 @@ export type PhotoUploader = {
   /** Posts a photo kept on this device. Gives its `photoRef`, or null if the file is gone. */
   upload(api: AxiosInstance, photoKey: string): Promise<string | null>;
   remove(photoKey: string): Promise<void>;
+};
+
+const PHOTO_GONE = {
+  code: 'photo_gone',
+  status: 410,
+  message: 'The photo is no longer on this device.',
 };
 
 type ClueLaneOptions = LaneOptions & {
@@ -87,13 +94,16 @@ export function createClueLane(options: ClueLaneOptions): ClueLane {
 
   async function attachPhoto({id, photoKey}: QueuedClue) {
     const photoRef = photoKey && (await photos?.upload(api, photoKey));
-    if (!photoRef) return;
+    if (!photoRef) throw new ApiError(PHOTO_GONE);
     onSent((await api.patch<Clue>(`/clues/${id}`, {photoRef})).data);
   }
 
   async function sendPhoto(clue: QueuedClue) {
     const refusal = await refusalOf(attachPhoto(clue));
-    if (refusal) onRefused({kind: 'photo', alertId: clue.alertId, ...refusal});
+    // Unless another tab has sent it, and cleared it away.
+    if (refusal && read(clue.id)) {
+      onRefused({kind: 'photo', alertId: clue.alertId, ...refusal});
+    }
     remove(clue);
   }
 

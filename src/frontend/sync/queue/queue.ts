@@ -74,7 +74,10 @@ export function createUploadQueue(options: QueueOptions): UploadQueue {
     api,
     onRefused: refusal => events.emit('refused', refusal),
   });
-  const steps = createStepLane(lane('steps'));
+  const steps = createStepLane({
+    ...lane('steps'),
+    onJoined: () => void pointPump.run(),
+  });
   const points = createPointLane({
     ...lane('points'),
     isJoining: id => steps.waitingJoins().some(j => j.participationId === id),
@@ -99,6 +102,7 @@ export function createUploadQueue(options: QueueOptions): UploadQueue {
     ...timing,
     async drain() {
       await steps.drain();
+      // They may have been waiting for a Join, this tab's or another's.
       pointPump.request();
       cluePump.request();
     },

@@ -19,8 +19,10 @@ export type StepLane = {
 };
 
 /** Joins and Leaves, sent strictly in the order in which they were made. */
-export function createStepLane(options: LaneOptions): StepLane {
-  const {storage, api, onRefused} = options;
+export function createStepLane(
+  options: LaneOptions & {onJoined(): void},
+): StepLane {
+  const {storage, api, onRefused, onJoined} = options;
   const turnOf = (key: string) => parseInt(key, 10);
 
   function waiting(): {key: string; step: Step}[] {
@@ -54,6 +56,7 @@ export function createStepLane(options: LaneOptions): StepLane {
         const {at, ...about} = step;
         if (refusal) onRefused({...about, ...refusal});
         storage.remove(key);
+        if (step.kind === 'join' && !refusal) onJoined();
       }
     },
   };
