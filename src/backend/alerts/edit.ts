@@ -3,8 +3,22 @@ import {cellOf} from '../db/cells';
 import {lockAlert} from '../db/locks';
 import type {Tx} from '../db/store';
 import {requireOwnPhoto} from '../media/attach';
+import {leaveNotice, withdrawNotices} from '../notifications/notices';
 import {openSearch, requireCreator, searchEnded} from './access';
 import {endSearch} from './ending';
+
+const ZONE_FIELDS = ['lat', 'lon', 'radiusM'] as const;
+
+/** Includes those who timed out: they may be recording in a dead zone. */
+async function findSearchers({db}: Tx, alertId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('participations')
+    .select('userId')
+    .where('alertId', '=', alertId)
+    .where('leftAt', 'is', null)
+    .execute();
+  return rows.map(({userId}) => userId);
+}
 
 export async function editAlert(
   tx: Tx,
@@ -26,6 +40,15 @@ export async function editAlert(
     .set({...fields, cell: cellOf(edited)})
     .where('id', '=', alertId)
     .execute();
-  if (isOpen && status) await endSearch(tx, alertId, status);
-  else tx.publish({type: 'edited', alertId});
+  if (isOpen && status) return endSearch(tx, alertId, status);
+
+  const hasMoved = ZONE_FIELDS.some(field => edited[field] !== alert[field]);
+  if (hasMoved) await withdrawNotices(tx, alertId, ['moved']);
+  const searchers = hasMoved ? await findSearchers(tx, alertId) : [];
+  const noticeId = await leaveNotice(tx, searchers, {
+    kind: 'moved',
+    sourceId: userId,
+    event: {type: 'alert', alertId},
+  });
+  tx.publish({type: 'edited', alertId, noticeId});
 }

@@ -10,7 +10,14 @@ async function announce(tx: Tx, alert: AlertRow, status: Ending) {
   const {id: alertId, title, creatorId} = alert;
   const isResolved = status === 'found' || status === 'cancelled';
   const thankNote = isResolved ? alert.thankNote : null;
-  const event = {type: 'resolved', alertId, title, status, thankNote} as const;
+  const event = {
+    type: 'resolved',
+    alertId,
+    creatorId,
+    title,
+    status,
+    thankNote,
+  } as const;
   const participants = await tx.db
     .selectFrom('participations')
     .select('userId')
@@ -63,6 +70,7 @@ export async function endSearch(
   for (const {id} of stopped) {
     tx.publish({type: 'participation', alertId, participationId: id});
   }
+  if (stopped.length > 0) tx.publish({type: 'count', alertId});
 }
 
 /** Undoes `removed`. Gives false if the search was not removed. */

@@ -1,3 +1,4 @@
+import type {Expression} from 'kysely';
 import {Refusal} from '../http/refusal';
 import type {Tx} from './store';
 import type {AlertRow, UserRow} from './tables';
@@ -22,7 +23,10 @@ export function searchNotFound(): Refusal {
 }
 
 /** Held by whatever changes a search or its participations. */
-export async function lockAlert({db}: Tx, id: string): Promise<AlertRow> {
+export async function lockAlert(
+  {db}: Tx,
+  id: string | Expression<string>,
+): Promise<AlertRow> {
   const alert = await db
     .updateTable('alerts')
     .set(eb => ({seq: eb.ref('seq')}))

@@ -2,6 +2,7 @@ import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import Database from 'better-sqlite3';
 import {Kysely, SqliteAdapter, SqliteDialect} from 'kysely';
+import {LRUCache} from 'lru-cache';
 import type {Signal} from '../live/signals';
 import type {Engine} from './engine';
 import {groupCommits} from './groupCommit';
@@ -12,6 +13,7 @@ const IN_MEMORY = ':memory:';
 
 /** Waiting for another process's lock stops this whole process, so it is brief. */
 const LOCK_WAIT_MS = 250;
+const CACHED_STATEMENTS = 500;
 
 /** SQLite can roll back a half-run migration, though Kysely assumes not. */
 class AtomicMigrations extends SqliteAdapter {
@@ -35,7 +37,17 @@ export function openSqlite(
   // A deleted track must not linger in the file's free pages.
   database.pragma('secure_delete = ON');
 
-  const dialect = new SqliteDialect({database});
+  // Kysely prepares each query afresh, which costs more than running it.
+  const statements = new LRUCache<string, Database.Statement>({
+    max: CACHED_STATEMENTS,
+    memoMethod: text => database.prepare(text),
+  });
+  const dialect = new SqliteDialect({
+    database: {
+      prepare: text => statements.memo(text),
+      close: () => database.close(),
+    },
+  });
   dialect.createAdapter = () => new AtomicMigrations();
   const db = new Kysely<Tables>({dialect});
   const transact = groupCommits(db, database, hear);

@@ -123,7 +123,7 @@ export type Tables = {
     clueId: string | null;
     /** Whose doing it is. */
     sourceId: string | null;
-    /** A `LiveEvent`, as JSON. */
+    /** As JSON. */
     event: string;
     createdAt: number;
   };

@@ -1,4 +1,5 @@
 import type {LiveEvent} from '../../common/schemas/live';
+import type {Origin} from '../../common/wire/patches';
 import {readAlert} from '../alerts/present';
 import {
   mayLearnOf,
@@ -7,55 +8,58 @@ import {
   type Viewer,
 } from '../alerts/viewer';
 import type {Db} from '../db/tables';
-import {originOf, packEntries, readLog} from '../tracking/log';
-import {
-  presentParticipation,
-  selectParticipations,
-} from '../tracking/participations';
+import {packEntries, readLog} from '../tracking/log';
+import {readParticipationEvents} from '../tracking/participations';
+
+/** A search as one node streams it. Everything up to `seq` has been sent. */
+export type Channel = {
+  alertId: string;
+  ch: number;
+  origin: Origin;
+  seq: number;
+};
+
+/** What has changed besides the log. */
+export type Pending = {participationIds: Set<string>; isCountStale: boolean};
 
 export type Changes = {
   seq: number;
   /** Those who may see less than the rest. */
   blockedViewers: Map<string, Viewer>;
   eventsFor(viewer: Viewer): LiveEvent[];
-  searcherCount: number;
 };
 
-/** What has happened in a search after `seq`, and to these participations. */
 export async function readChanges(
   db: Db,
-  {alertId, ch, seq: after}: {alertId: string; ch: number; seq: number},
-  participationIds: string[],
+  {alertId, ch, origin, seq: after}: Channel,
+  {participationIds, isCountStale}: Pending,
 ): Promise<Changes> {
-  const alert = await readAlert(db, alertId);
-  const {seq} = alert;
-  const entries = await readLog(db, alertId, after, seq);
-  const people =
-    participationIds.length === 0
-      ? []
-      : await selectParticipations(db, alertId)
-          .where('participations.id', 'in', participationIds)
-          .execute();
-  // Read last, so that nothing stored after a block gets past it.
-  const blockedViewers = await readBlockedViewers(db, [
-    ...new Set([...entries, ...people].map(({userId}) => userId)),
+  const entries = await readLog(db, alertId, after);
+  const seq = entries.at(-1)?.seq ?? after;
+  const people = await readParticipationEvents(db, alertId, [
+    ...participationIds,
   ]);
+  const counted = isCountStale && (await readAlert(db, alertId));
+  const userIds = new Set([
+    ...entries.map(({userId}) => userId),
+    ...people.map(({participation}) => participation.userId),
+  ]);
+  // Read last, so that nothing stored after a block gets past it.
+  const blockedViewers = await readBlockedViewers(db, [...userIds]);
 
   function eventsFor(viewer: Viewer) {
-    const events: LiveEvent[] = people
-      .filter(({userId}) => seesPerson(viewer, userId))
-      .map(row => ({
-        type: 'participation',
-        alertId,
-        participation: presentParticipation(row),
-      }));
+    const events: LiveEvent[] = people.filter(({participation}) =>
+      seesPerson(viewer, participation.userId),
+    );
     const shown = entries.filter(({userId}) => mayLearnOf(viewer, userId));
     if (shown.length > 0) {
-      const data = packEntries(shown, originOf(alert));
-      events.push({type: 'track', ch, seq, data});
+      events.push({type: 'track', ch, seq, data: packEntries(shown, origin)});
+    }
+    if (counted) {
+      const searcherCount = counted.searcherCount ?? 0;
+      events.push({type: 'count', alertId, searcherCount});
     }
     return events;
   }
-  const searcherCount = alert.searcherCount ?? 0;
-  return {seq, blockedViewers, eventsFor, searcherCount};
+  return {seq, blockedViewers, eventsFor};
 }

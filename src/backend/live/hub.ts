@@ -1,13 +1,12 @@
-import type {FastifyBaseLogger} from 'fastify';
 import {openSearch} from '../alerts/access';
 import {epochOf} from '../alerts/epochs';
 import type {Store} from '../db/store';
+import type {AlertRow} from '../db/tables';
 import {Refusal} from '../http/refusal';
 import {originOf} from '../tracking/log';
 import type {Connection} from './connection';
+import {LIVE_LIMITS} from './limits';
 import {Room} from './room';
-
-export const MAX_SUBSCRIPTIONS = 20;
 
 /** Who is connected to this node, and which searches they watch. */
 export class Hub {
@@ -17,15 +16,16 @@ export class Hub {
 
   constructor(
     readonly store: Store,
-    private readonly log: FastifyBaseLogger,
+    /** Something could not be read, so an event may have been missed. */
+    readonly onError: (error: Error) => void,
   ) {}
-
-  readonly report = (error: Error): void => {
-    if (!(error instanceof Refusal)) this.log.error(error.stack);
-  };
 
   connectionsOf(userId: string): Connection[] {
     return [...(this.byUser.get(userId) ?? [])];
+  }
+
+  watchersOf(alertId: string): Connection[] {
+    return [...(this.rooms.get(alertId)?.watchers ?? [])];
   }
 
   everyone(): Connection[] {
@@ -34,6 +34,9 @@ export class Hub {
 
   add(connection: Connection): void {
     const own = this.byUser.get(connection.userId) ?? new Set();
+    if (own.size >= LIVE_LIMITS.socketsPerUser) {
+      return connection.closeOverLimit('The app is open in too many places.');
+    }
     this.byUser.set(connection.userId, own.add(connection));
     connection.socket.once('close', () => {
       own.delete(connection);
@@ -45,7 +48,8 @@ export class Hub {
   async subscribe(connection: Connection, alertId: string): Promise<void> {
     const {db, now} = this.store;
     const {userId, alertIds} = connection;
-    if (!alertIds.has(alertId) && alertIds.size >= MAX_SUBSCRIPTIONS) {
+    const isFull = alertIds.size >= LIVE_LIMITS.subscriptionsPerSocket;
+    if (isFull && !alertIds.has(alertId)) {
       throw new Refusal('rate_limited', 'Too many searches are open at once.');
     }
     const user = await db
@@ -56,22 +60,11 @@ export class Hub {
     const {alert} = await openSearch(db, alertId, userId, now());
     if (!user || !connection.isOpen) return;
 
-    const room =
-      this.rooms.get(alertId) ??
-      new Room(db, this.report, alertId, this.roomCount++, alert.seq);
-    this.rooms.set(alertId, room);
+    const room = this.rooms.get(alertId) ?? this.openRoom(alert);
     room.watchers.add(connection);
     alertIds.add(alertId);
-    // The log may have grown since it was read, with no room to hear of it.
-    if (room.watchers.size === 1) room.wake();
-    connection.send({
-      type: 'subscribed',
-      alertId,
-      ch: room.ch,
-      origin: originOf(alert),
-      epoch: epochOf(alert, user),
-      seq: room.seq,
-    });
+    const epoch = epochOf(alert, user);
+    connection.send({type: 'subscribed', ...room.channel, epoch});
   }
 
   unsubscribe(connection: Connection, alertId: string): void {
@@ -79,5 +72,20 @@ export class Hub {
     const room = this.rooms.get(alertId);
     room?.watchers.delete(connection);
     if (room?.watchers.size === 0) this.rooms.delete(alertId);
+  }
+
+  private openRoom(alert: AlertRow): Room {
+    const {id: alertId, seq} = alert;
+    const channel = {
+      alertId,
+      ch: this.roomCount++,
+      origin: originOf(alert),
+      seq,
+    };
+    const room = new Room(this.store.db, channel, this.onError);
+    this.rooms.set(alertId, room);
+    // The log may have grown since `alert` was read, with no room to hear of it.
+    room.wake();
+    return room;
   }
 }

@@ -1,67 +1,64 @@
-import type {LiveEvent} from '../../common/schemas/live';
 import {plainViewer, type Viewer} from '../alerts/viewer';
 import type {Db} from '../db/tables';
-import {readChanges} from './changes';
-import {toFrame, type Connection} from './connection';
+import {readChanges, type Channel, type Pending} from './changes';
+import type {Connection} from './connection';
+import {toFrame} from './frame';
 
 /** How long a change waits for others to share its frame. */
 export const FLUSH_MS = 300;
 
+const nothingPending = (): Pending => ({
+  participationIds: new Set(),
+  isCountStale: false,
+});
+
 /** This node's watchers of one search. It follows the log, and sends what is new in batches. */
 export class Room {
   readonly watchers = new Set<Connection>();
-  private readonly changedIds = new Set<string>();
-  private searcherCount?: number;
-  private timer?: ReturnType<typeof setTimeout>;
+  private pending = nothingPending();
+  private isAwake = false;
   private flushing = Promise.resolve();
 
   constructor(
     private readonly db: Db,
+    readonly channel: Channel,
     private readonly onError: (error: Error) => void,
-    readonly alertId: string,
-    readonly ch: number,
-    /** Everything up to here has been sent. */
-    public seq: number,
   ) {}
 
-  /** Notes that the log has grown, or that a participation has changed. */
-  wake(participationId?: string): void {
-    if (participationId) this.changedIds.add(participationId);
+  noteParticipation(id: string): void {
+    this.pending.participationIds.add(id);
+    this.wake();
+  }
+
+  noteCount(): void {
+    this.pending.isCountStale = true;
+    this.wake();
+  }
+
+  /** Looks at the log shortly. */
+  wake(): void {
+    if (this.isAwake) return;
+    this.isAwake = true;
+    setTimeout(() => {
+      this.flushing = this.flushing
+        .then(() => this.flush())
+        .catch(this.onError);
+    }, FLUSH_MS);
+  }
+
+  private async flush() {
+    const {pending} = this;
+    this.pending = nothingPending();
+    this.isAwake = false;
     if (this.watchers.size === 0) return;
-    this.timer ??= setTimeout(() => this.flush(), FLUSH_MS);
-  }
 
-  flush(): Promise<void> {
-    clearTimeout(this.timer);
-    this.timer = undefined;
-    return (this.flushing = this.flushing.then(async () => {
-      const ids = [...this.changedIds];
-      this.changedIds.clear();
-      try {
-        if (this.watchers.size > 0) await this.sendChanges(ids);
-      } catch (error) {
-        this.onError(error as Error);
-        for (const id of ids) this.changedIds.add(id);
-        this.wake();
-      }
-    }));
-  }
-
-  private async sendChanges(participationIds: string[]) {
-    const changes = await readChanges(this.db, this, participationIds);
-    const {alertId} = this;
-    const {searcherCount} = changes;
-    const count: LiveEvent[] = [];
-    if (participationIds.length > 0 && searcherCount !== this.searcherCount) {
-      count.push({type: 'count', alertId, searcherCount});
-      this.searcherCount = searcherCount;
-    }
+    const changes = await readChanges(this.db, this.channel, pending);
     const frameFor = (viewer: Viewer) => {
-      const events = [...changes.eventsFor(viewer), ...count];
+      const events = changes.eventsFor(viewer);
       return events.length > 0 ? toFrame(events) : null;
     };
     const shared = frameFor(plainViewer(''));
-    this.seq = changes.seq;
+    this.channel.seq = changes.seq;
     if (!shared) return;
     for (const watcher of this.watchers) {
       const viewer = changes.blockedViewers.get(watcher.userId);

@@ -1,68 +1,84 @@
 import websocket from '@fastify/websocket';
 import plugin from 'fastify-plugin';
-import * as v from 'valibot';
-import {LiveRequest} from '../../common/schemas/live';
+import {SECOND_MS} from '../../common/time';
 import {Refusal} from '../http/refusal';
 import type {Routes} from '../http/validation';
 import {Connection} from './connection';
+import {Courier} from './courier';
 import {Hub} from './hub';
-import {relay} from './relay';
-import {sendNotices} from './sendNotices';
+import {
+  BEAT_MS,
+  CLOSE_GOING_AWAY,
+  CLOSE_TRY_AGAIN,
+  LIVE_LIMITS,
+} from './limits';
+import {recheckSessions} from './recheck';
+import {createRelay} from './relay';
+import {answer} from './requests';
 
-const MAX_FRAME_BYTES = 1024;
-
-const Frame = v.pipe(v.string(), v.parseJson(), LiveRequest);
+const CATCH_UP_AFTER_MS = SECOND_MS;
 
 /** Registered at the root, before any route. */
 export const liveSockets = plugin(async app => {
+  const options = {
+    maxPayload: LIVE_LIMITS.frameBytes,
+    perMessageDeflate: false,
+    // A phone out of range never answers, and must not hold up a shutdown.
+    closeTimeout: 2 * SECOND_MS,
+    handleProtocols: (offered: Set<string>) =>
+      offered.has('bearer') && 'bearer',
+  };
   await app.register(websocket, {
-    options: {
-      maxPayload: MAX_FRAME_BYTES,
-      handleProtocols: offered => offered.has('bearer') && 'bearer',
+    options,
+    // A malformed frame is the peer's fault, and ws is already closing with the reason.
+    errorHandler: (error, _socket, request) => request.log.debug(error.message),
+    async preClose() {
+      for (const socket of app.websocketServer.clients) {
+        socket.close(CLOSE_GOING_AWAY);
+      }
+      await new Promise(resolve => app.websocketServer.close(resolve));
     },
   });
 });
 
-async function answer(hub: Hub, connection: Connection, text: string) {
-  const {success, output: request} = v.safeParse(Frame, text);
-  if (!success) {
-    const message = 'The message could not be read.';
-    return connection.send({type: 'error', code: 'invalid_request', message});
-  }
-  if (request.type === 'ping') return connection.send({type: 'pong'});
-  const {alertId} = request;
-  if (request.type === 'unsubscribe') {
-    return hub.unsubscribe(connection, alertId);
-  }
-  try {
-    await hub.subscribe(connection, alertId);
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    const {code, message} = error;
-    connection.send({type: 'error', code, message, alertId});
-  }
-}
-
 export const liveRoutes: Routes = async app => {
-  const hub = new Hub(app.store, app.log);
-  app.store.signals.on('signal', signal =>
-    relay(hub, signal).catch(hub.report),
-  );
+  let isClosing = false;
+  let catchingUp: ReturnType<typeof setTimeout> | undefined;
+  const hub = new Hub(app.store, error => {
+    // A refusal means that the search was deleted meanwhile, which is on its way too.
+    if (isClosing || error instanceof Refusal) return;
+    app.log.error(error.stack);
+    clearTimeout(catchingUp);
+    catchingUp = setTimeout(() => relay({type: 'missed'}), CATCH_UP_AFTER_MS);
+  });
+  const courier = new Courier(hub);
+  const relay = createRelay(hub, courier);
+  app.store.signals.on('signal', relay);
 
-  app.get(
-    '/live',
-    {websocket: true, schema: {summary: 'The WebSocket of live events'}},
-    (socket, request) => {
-      const connection = new Connection(socket, request);
-      hub.add(connection);
-      let turn = sendNotices(hub, 'userId', connection.userId).catch(
-        hub.report,
-      );
-      socket.on('message', data => {
-        turn = turn
-          .then(() => answer(hub, connection, String(data)))
-          .catch(hub.report);
+  const heartbeat = setInterval(() => {
+    for (const connection of hub.everyone()) connection.beat();
+    recheckSessions(hub).catch(hub.onError);
+  }, BEAT_MS);
+  app.addHook('onClose', async () => {
+    isClosing = true;
+    clearInterval(heartbeat);
+    clearTimeout(catchingUp);
+  });
+
+  app.get('/live', {websocket: true}, (socket, request) => {
+    const connection = new Connection(socket, request);
+    let turn = Promise.resolve();
+    const inTurn = (step: () => Promise<void>) => {
+      if (!connection.isOpen) return;
+      turn = turn.then(step).catch((error: Error) => {
+        if (!isClosing) app.log.error(error.stack);
+        socket.close(CLOSE_TRY_AGAIN);
       });
-    },
-  );
+    };
+    hub.add(connection);
+    inTurn(() => courier.deliver('userId', connection.userId));
+    socket.on('message', data =>
+      inTurn(() => answer(hub, connection, String(data))),
+    );
+  });
 };

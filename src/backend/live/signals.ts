@@ -8,9 +8,15 @@ export type Signal =
   /** The search's log has grown. */
   | {type: 'track'; alertId: string}
   | {type: 'participation'; alertId: string; participationId: string}
+  /** Someone has become active, or has stopped being so. */
+  | {type: 'count'; alertId: string}
+  /** An explicit Leave, which that user's other devices must hear of. */
+  | {type: 'left'; alertId: string; participationId: string; userId: string}
   /** A clue is new, or has gained its photo. */
   | {type: 'clue'; alertId: string; clueId: string}
-  | {type: 'edited'; alertId: string}
+  | {type: 'edited'; alertId: string; noticeId: string}
+  /** The alert's `reachedCount` has grown. */
+  | {type: 'reached'; alertId: string}
   | {type: 'ended'; noticeId: string; event: LiveEventOf<'resolved'>}
   /** The search's subscribers must fetch it again. */
   | {type: 'stale'; alertId: string}
@@ -22,3 +28,8 @@ export type Signal =
   | {type: 'signedOut'; userId: string; tokenHash?: string}
   /** From the node to itself: it was cut off, and may have missed any of the above. */
   | {type: 'missed'};
+
+export type SignalOf<Type extends Signal['type']> = Extract<
+  Signal,
+  {type: Type}
+>;

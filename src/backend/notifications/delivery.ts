@@ -1,9 +1,12 @@
 import {sql, type SqlBool} from 'kysely';
-import type {LiveEvent} from '../../common/schemas/live';
+import {isWithinReach} from '../../common/zone';
+import {lockAlert} from '../db/locks';
 import type {Tx} from '../db/store';
-import type {Db} from '../db/tables';
+import type {Db, NoticeRow} from '../db/tables';
+import type {Notice} from './notices';
 
-export type WaitingNotice = {id: string; userId: string; event: LiveEvent};
+export type WaitingNotice = Pick<NoticeRow, 'id' | 'userId' | 'kind'> &
+  Pick<Notice, 'event'>;
 
 const isFromBlockedUser = sql<SqlBool>`exists (select 1 from blocks
   where "blockerId" = notices."userId" and "blockedId" = notices."sourceId")`;
@@ -23,7 +26,10 @@ export async function readNotices(
   const rows = await db
     .selectFrom('notices')
     .innerJoin('users', 'users.id', 'notices.userId')
-    .select(['notices.id', 'userId', 'event'])
+    .leftJoin('alerts', 'alerts.id', 'notices.alertId')
+    .select(['notices.id', 'userId', 'kind', 'event'])
+    .select(['lastCoarseLat', 'lastCoarseLon', 'notifyRadiusM'])
+    .select(['lat', 'lon', 'radiusM'])
     .where(column, '=', id)
     .where(eb =>
       eb.or([
@@ -38,27 +44,41 @@ export async function readNotices(
     )
     .orderBy('notices.createdAt')
     .execute();
-  return rows.map(row => ({...row, event: JSON.parse(row.event)}));
+  // Either the user or the zone may have moved since.
+  const isStillNear = (row: (typeof rows)[number]) =>
+    isWithinReach(
+      {lat: row.lat!, lon: row.lon!, radiusM: row.radiusM!},
+      {lat: row.lastCoarseLat ?? NaN, lon: row.lastCoarseLon ?? NaN},
+      row.notifyRadiusM,
+    );
+  return rows
+    .filter(row => row.kind !== 'nearby' || isStillNear(row))
+    .map(({id, userId, kind, event}) => ({
+      id,
+      userId,
+      kind,
+      event: JSON.parse(event),
+    }));
 }
 
-/** One of the user's apps has these notices. A person counts as reached once. */
+/** These users' apps have the notice. Each person counts as reached once. */
 export async function markReceived(
-  {db}: Tx,
-  userId: string,
-  noticeIds: string[],
+  tx: Tx,
+  {id, kind, event: {alertId}}: WaitingNotice,
+  userIds: string[],
 ): Promise<void> {
-  const received = await db
+  if (kind === 'nearby') await lockAlert(tx, alertId);
+  const received = await tx.db
     .deleteFrom('notices')
-    .where('userId', '=', userId)
-    .where('id', 'in', noticeIds)
-    .returning(['kind', 'alertId'])
+    .where('userId', 'in', userIds)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const count = Number(received.numDeletedRows);
+  if (kind !== 'nearby' || count === 0) return;
+  await tx.db
+    .updateTable('alerts')
+    .set(eb => ({reachedCount: eb('reachedCount', '+', count)}))
+    .where('id', '=', alertId)
     .execute();
-  for (const {kind, alertId} of received) {
-    if (kind !== 'nearby') continue;
-    await db
-      .updateTable('alerts')
-      .set(eb => ({reachedCount: eb('reachedCount', '+', 1)}))
-      .where('id', '=', alertId)
-      .execute();
-  }
+  tx.publish({type: 'reached', alertId});
 }

@@ -4,7 +4,8 @@ import type {Tx} from '../db/store';
 import type {NoticeRow} from '../db/tables';
 
 export type Notice = Pick<NoticeRow, 'kind' | 'sourceId'> & {
-  event: LiveEventOf<'notify' | 'resolved' | 'alert'>;
+  /** An `alert` event gets its alert on delivery, as that user may then see it. */
+  event: LiveEventOf<'notify' | 'resolved'> | {type: 'alert'; alertId: string};
 };
 
 /** Well under either engine's limit on bound values. */

@@ -1,7 +1,6 @@
 import {nanoid} from 'nanoid';
 import type {Join} from '../../common/schemas/tracking';
-import {DAY_MS} from '../../common/time';
-import {MAX_FUTURE_MS} from '../../common/tracking/fix';
+import {DAY_MS, SECOND_MS} from '../../common/time';
 import {acceptsRecord, openSearch, searchEnded} from '../alerts/access';
 import {lockAlert, lockUser} from '../db/locks';
 import type {Tx} from '../db/store';
@@ -12,6 +11,8 @@ import {findParticipation, judge} from './participations';
 
 /** A Join keeps its own time, however late it arrives, unless that time is absurd. */
 const MAX_BACKDATING_MS = 30 * DAY_MS;
+/** Joins this close in time are taken in order of arrival, since clocks differ. */
+const CLOCK_SLACK_MS = 30 * SECOND_MS;
 
 function joinTime(alert: AlertRow, at: string | undefined, now: number) {
   if (!at) return now;
@@ -19,21 +20,20 @@ function joinTime(alert: AlertRow, at: string | undefined, now: number) {
   return Math.max(earliest, Math.min(Date.parse(at), now));
 }
 
-/** Ends what the user was in at `joinedAt`. Gives the time of their next Join, if one came first. */
+/**
+ * A person is in one search at a time, so this leaves the one they are in. But
+ * a Join that was overtaken by a later one gives way: this gives when it ends.
+ */
 async function makeRoom(tx: Tx, userId: string, joinedAt: number) {
-  // Within this much, it is the clocks that differ, and the order of arrival holds.
-  const clearlyLater = joinedAt + MAX_FUTURE_MS;
-  const others = await tx.db
+  const current = await tx.db
     .selectFrom('participations')
     .select(['id', 'alertId', 'joinedAt'])
     .where('userId', '=', userId)
-    .where(eb => eb('leftAt', 'is', null).or('joinedAt', '>', clearlyLater))
-    .orderBy('joinedAt')
-    .execute();
-  for (const other of others) {
-    if (other.joinedAt > clearlyLater) return other.joinedAt;
-    await leave(tx, other, joinedAt);
-  }
+    .where('leftAt', 'is', null)
+    .executeTakeFirst();
+  if (!current) return null;
+  if (current.joinedAt > joinedAt + CLOCK_SLACK_MS) return current.joinedAt;
+  await leave(tx, current, joinedAt);
   return null;
 }
 
@@ -93,5 +93,6 @@ export async function joinSearch(
     .where('id', '=', alertId)
     .execute();
   tx.publish({type: 'participation', alertId, participationId: facts.id});
+  if (participation.state === 'active') tx.publish({type: 'count', alertId});
   return participation;
 }

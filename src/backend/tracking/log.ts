@@ -11,6 +11,8 @@ import type {AlertRow, Db, ParticipationRow} from '../db/tables';
 
 type StoredFix = [at: number, lat: number, lon: number, accuracyM: number];
 
+const MAX_SEQ = 2 ** 31 - 1;
+
 export type LogEntry = {seq: number; userId: string; patch: string};
 
 export function originOf(alert: AlertRow): Origin {
@@ -76,7 +78,7 @@ export function readLog(
   db: Db,
   alertId: string,
   after: number,
-  upTo: number,
+  upTo = MAX_SEQ,
 ): Promise<LogEntry[]> {
   return db
     .selectFrom('trackLog')

@@ -1,3 +1,4 @@
+import type {LiveEventOf} from '../../common/schemas/live';
 import type {Participation} from '../../common/schemas/tracking';
 import {toIso} from '../../common/time';
 import {
@@ -56,6 +57,22 @@ export function presentParticipation(row: NamedParticipation): Participation {
   };
 }
 
+export async function readParticipationEvents(
+  db: Db,
+  alertId: string,
+  ids: string[],
+): Promise<LiveEventOf<'participation'>[]> {
+  if (ids.length === 0) return [];
+  const rows = await selectParticipations(db, alertId)
+    .where('participations.id', 'in', ids)
+    .execute();
+  return rows.map(row => ({
+    type: 'participation',
+    alertId,
+    participation: presentParticipation(row),
+  }));
+}
+
 export function findParticipation(
   db: Db,
   id: string,
@@ -102,17 +119,19 @@ export async function updateParticipation(
     .set({...changes, ...verdict})
     .where('id', '=', before.id)
     .execute();
+  const {alertId, id: participationId, userId} = before;
+  const hasLeft = after.leftAt !== before.leftAt;
   if (
+    hasLeft ||
     after.state !== before.state ||
-    after.leftAt !== before.leftAt ||
     after.isOutside !== before.isOutside ||
     (after.lastLat === null) !== (before.lastLat === null)
   ) {
-    tx.publish({
-      type: 'participation',
-      alertId: alert.id,
-      participationId: before.id,
-    });
+    tx.publish({type: 'participation', alertId, participationId});
   }
+  if ((after.state === 'active') !== (before.state === 'active')) {
+    tx.publish({type: 'count', alertId});
+  }
+  if (hasLeft) tx.publish({type: 'left', alertId, participationId, userId});
   return after;
 }

@@ -2,6 +2,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import {SECOND_MS} from '../../common/time';
 import {lockAlert} from '../db/locks';
 import type {Store, Tx} from '../db/store';
+import {Refusal} from '../http/refusal';
 import {updateParticipation} from './participations';
 
 async function sweepSearch(tx: Tx, alertId: string) {
@@ -23,8 +24,15 @@ async function sweep({db, now, write}: Store) {
     .select('alertId')
     .where('dueAt', '<=', now())
     .execute();
-  for (const alertId of new Set(due.map(row => row.alertId))) {
-    await write(tx => sweepSearch(tx, alertId));
+  const alertIds = [...new Set(due.map(row => row.alertId))];
+  const outcomes = await Promise.allSettled(
+    alertIds.map(alertId => write(tx => sweepSearch(tx, alertId))),
+  );
+  for (const outcome of outcomes) {
+    // A refusal means that the search was deleted meanwhile.
+    if (outcome.status === 'rejected' && !(outcome.reason instanceof Refusal)) {
+      throw outcome.reason;
+    }
   }
 }
 

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {TrackReceipt, TrackUpload} from '../../common/schemas/tracking';
 import {isUsable} from '../../common/tracking/fix';
 import {isInTrackedArea} from '../../common/zone';
@@ -12,13 +13,13 @@ import {appendToLog} from './log';
 import {findParticipation, updateParticipation} from './participations';
 
 async function lockOwnParticipation(tx: Tx, id: string, userId: string) {
-  const seen = await findParticipation(tx.db, id);
-  if (!seen) throw notJoined();
-  if (seen.userId !== userId) throw notYours();
-  const alert = await lockAlert(tx, seen.alertId);
-  // It may have changed while this waited for the lock.
+  const alert = await lockAlert(
+    tx,
+    sql<string>`(select "alertId" from participations where id = ${id})`,
+  );
   const participation = await findParticipation(tx.db, id);
-  if (!participation) throw notJoined();
+  if (participation?.alertId !== alert.id) throw notJoined();
+  if (participation.userId !== userId) throw notYours();
   return {alert, participation};
 }
 

@@ -41,6 +41,7 @@ export const LiveEvent = v.variant('type', [
   }),
   /** Packed patches, up to `seq`. Sent several times a second, hence the short keys. */
   message('track', {ch: Count, seq: Count, data: v.string()}),
+  /** Also sent to its own user's other sockets when it is left. */
   message('participation', {alertId: Id, participation: Participation}),
   message('count', {alertId: Id, searcherCount: Count}),
   /** A new clue, or one that has gained its photo. */
@@ -49,11 +50,12 @@ export const LiveEvent = v.variant('type', [
   message('stale', {alertId: Id}),
 
   // To its subscribers and to its participants, subscribed or not.
-  /** The creator edited it. */
+  /** The creator edited it. Participants who do not subscribe hear only of a changed zone. */
   message('alert', {alertId: Id, alert: Alert}),
   /** Also sent once on connecting, to a participant who missed it. */
   message('resolved', {
     alertId: Id,
+    creatorId: Id,
     title: v.string(),
     status: v.picklist([...OUTCOMES, 'removed', 'deleted']),
     thankNote: v.nullable(v.string()),
