@@ -14,7 +14,14 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
-  ios: {bundleIdentifier: APP_ID, supportsTablet: true},
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Reach a search server on this Wi-Fi or hotspot.',
+    },
+  },
   android: {
     package: APP_ID,
     // A cloud backup would carry the upload queue, and with it positions, off the phone.
@@ -25,7 +32,10 @@ const config: ExpoConfig = {
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.VIBRATE',
     ],
-    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: {output: 'single', favicon: './assets/icon.png'},
   plugins: [
