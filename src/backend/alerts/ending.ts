@@ -6,18 +6,19 @@ import {leaveNotice, withdrawNotices} from '../notifications/notices';
 
 type Ending = LiveEventOf<'resolved'>['status'];
 
-async function announce(tx: Tx, alert: AlertRow, status: Ending) {
+export function endingNotice(alert: AlertRow, status: Ending) {
   const {id: alertId, title, creatorId} = alert;
   const isResolved = status === 'found' || status === 'cancelled';
   const thankNote = isResolved ? alert.thankNote : null;
-  const event = {
-    type: 'resolved',
-    alertId,
-    creatorId,
-    title,
-    status,
-    thankNote,
+  return {
+    kind: 'ended',
+    sourceId: creatorId,
+    event: {type: 'resolved', alertId, creatorId, title, status, thankNote},
   } as const;
+}
+
+async function announce(tx: Tx, alert: AlertRow, status: Ending) {
+  const {id: alertId, creatorId} = alert;
   const participants = await tx.db
     .selectFrom('participations')
     .select('userId')
@@ -29,12 +30,9 @@ async function announce(tx: Tx, alert: AlertRow, status: Ending) {
   await withdrawNotices(tx, alertId, ['nearby', 'clue', 'moved']);
   // Tidying away a search that is over is no news to those who were in it.
   const isNews = alert.status === 'open' || status === 'removed';
-  const noticeId = await leaveNotice(tx, isNews ? userIds : [], {
-    kind: 'ended',
-    sourceId: creatorId,
-    event,
-  });
-  tx.publish({type: 'ended', noticeId, event});
+  const notice = endingNotice(alert, status);
+  const noticeId = await leaveNotice(tx, isNews ? userIds : [], notice);
+  tx.publish({type: 'ended', noticeId, event: notice.event});
 }
 
 /** Stops tracking and tells everyone. Only `deleted` erases anything. */

@@ -7,20 +7,17 @@ import {
 } from '../../common/schemas/alert';
 import {Lat, Lon, wholeMetres} from '../../common/schemas/fields';
 import {Search} from '../../common/schemas/search';
-import {readClues} from '../clues/readClues';
 import {lockAlert} from '../db/locks';
+import {sendSharedJson} from '../http/sharedJson';
 import {IdParams, queryNumber, type Routes} from '../http/validation';
-import {
-  presentParticipation,
-  selectParticipations,
-} from '../tracking/participations';
 import {openSearch, requireCreator} from './access';
 import {createAlert} from './create';
 import {editAlert} from './edit';
 import {endSearch} from './ending';
 import {readFeed} from './feed';
 import {presentAlert, readAlert, selectAlerts} from './present';
-import {plainViewer, seesPerson} from './viewer';
+import {createSnapshots} from './snapshot';
+import {plainViewer} from './viewer';
 
 const FeedQuery = v.partial(
   v.object({
@@ -32,6 +29,7 @@ const FeedQuery = v.partial(
 
 export const alertRoutes: Routes = async app => {
   const {db, now, write} = app.store;
+  const snapshotOf = createSnapshots(db);
 
   app.get(
     '/alerts',
@@ -90,18 +88,9 @@ export const alertRoutes: Routes = async app => {
         response: {200: Search},
       },
     },
-    async ({user, params: {id}}) => {
-      const {viewer} = await openSearch(db, id, user.id, now());
-      const alert = presentAlert(await readAlert(db, id), viewer);
-      const everyone = await selectParticipations(db, id).execute();
-      return {
-        alert,
-        participations: everyone
-          .filter(({userId}) => seesPerson(viewer, userId))
-          .map(presentParticipation),
-        clues: (await readClues(db, id))(viewer),
-        searcherCount: alert.searcherCount,
-      };
+    async ({user, params: {id}}, reply) => {
+      const search = await openSearch(db, id, user.id, now());
+      return sendSharedJson(reply, await snapshotOf(search));
     },
   );
 

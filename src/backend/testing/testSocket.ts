@@ -1,12 +1,17 @@
 import {once} from 'node:events';
 import {WebSocket} from 'ws';
+import {mergePatches, unpackPatches} from '../../common/wire/patches';
 
 const WAIT_MS = 20_000;
 
 /** Connects to `/live`, and keeps every event that arrives. */
-export async function openTestSocket(url, token, options = {}) {
-  const ws = new WebSocket(`${url.replace('http', 'ws')}/live`, {
-    headers: {authorization: `Bearer ${token}`},
+export async function openTestSocket(
+  url,
+  token,
+  {protocols = [], ...options} = {},
+) {
+  const ws = new WebSocket(`${url.replace('http', 'ws')}/live`, protocols, {
+    headers: token ? {authorization: `Bearer ${token}`} : {},
     ...options,
   });
   const events = [];
@@ -51,6 +56,13 @@ export async function openTestSocket(url, token, options = {}) {
           event.alertId === alertId &&
           ['subscribed', 'error'].includes(event.type),
       ),
+    /** What its `track` events add up to, in the shape of a user's `trails`. */
+    trails: ({ch, origin}) =>
+      mergePatches(
+        events
+          .filter(event => event.type === 'track' && event.ch === ch)
+          .flatMap(({data}) => unpackPatches(data, origin)),
+      ).sort((a, b) => a.slot - b.slot),
     /** After it, all that the server had already sent is in `events`. */
     roundTrip: () => ask({type: 'ping'}, event => event.type === 'pong'),
     close() {

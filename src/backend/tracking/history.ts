@@ -1,25 +1,66 @@
+import {LRUCache} from 'lru-cache';
 import type {Cursor, TrackPage} from '../../common/schemas/tracking';
 import type {OpenSearch} from '../alerts/access';
 import {mayLearnOf} from '../alerts/viewer';
 import type {Db} from '../db/tables';
+import {toSharedJson, type SharedJson} from '../http/sharedJson';
 import {originOf, packEntries, readLog} from './log';
 
-const ENTRIES_PER_PAGE = 2000;
+/** A page ends at a multiple of `entries`, so that readers who start apart soon ask for the same ones. */
+export const PAGE = {entries: 2000, characters: 250_000} as const;
+const CACHE_BYTES = 32 * 1024 * 1024;
 
-export async function readTrackPage(
+type PageRequest = OpenSearch & {epoch: string; after: number; upTo: number};
+
+async function readPage(
   db: Db,
-  {alert, viewer}: OpenSearch,
-  epoch: string,
-  cursor: Partial<Cursor>,
+  {alert, viewer, epoch, after, upTo}: PageRequest,
 ): Promise<TrackPage> {
-  const head = alert.seq;
-  const after = cursor.epoch === epoch ? Math.min(cursor.seq ?? 0, head) : 0;
-  const seq = Math.min(head, after + ENTRIES_PER_PAGE);
-  const origin = originOf(alert);
-  const entries = await readLog(db, alert.id, after, seq);
-  const data = packEntries(
-    entries.filter(({userId}) => mayLearnOf(viewer, userId)),
-    origin,
+  const entries = await readLog(db, alert.id, after, upTo);
+  let characters = 0;
+  const excess = entries.findIndex(
+    ({patch}) => (characters += patch.length) - patch.length > PAGE.characters,
   );
-  return {epoch, seq, head, origin, data};
+  if (excess > 0) entries.length = excess;
+  const seq = excess > 0 ? entries.at(-1)!.seq : upTo;
+  const shown = entries.filter(({userId}) => mayLearnOf(viewer, userId));
+  const origin = originOf(alert);
+  return {
+    epoch,
+    seq,
+    head: alert.seq,
+    origin,
+    data: packEntries(shown, origin),
+  };
+}
+
+/**
+ * Gives a reader of `TrackPage`s. Within an epoch the log never changes, so a
+ * crowd that opens a search together shares one reading of each page.
+ */
+export function createHistory(db: Db) {
+  const pages = new LRUCache<string, SharedJson, PageRequest>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: ({plain, gzipped}, key) =>
+      plain.buffer.byteLength + gzipped.buffer.byteLength + key.length,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, {context}) =>
+      toSharedJson(await readPage(db, context)),
+  });
+
+  return (
+    search: OpenSearch,
+    epoch: string,
+    cursor: Partial<Cursor>,
+  ): Promise<SharedJson> => {
+    const {id, seq: head} = search.alert;
+    const after = cursor.epoch === epoch ? Math.min(cursor.seq ?? 0, head) : 0;
+    const pageOf = (seq: number) => Math.floor(seq / PAGE.entries);
+    const upTo = Math.min(head, (pageOf(after) + 1) * PAGE.entries);
+    // An early page's `head` only tells the reader to go on, so it may lag by a page.
+    const headKey = upTo === head ? 'last' : pageOf(head);
+    const hidden = [...search.viewer.blockedBy].sort();
+    const key = [id, epoch, after, upTo, headKey, hidden].join(' ');
+    return pages.forceFetch(key, {context: {...search, epoch, after, upTo}});
+  };
 }

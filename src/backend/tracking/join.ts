@@ -2,12 +2,14 @@ import {nanoid} from 'nanoid';
 import type {Join} from '../../common/schemas/tracking';
 import {DAY_MS, SECOND_MS} from '../../common/time';
 import {acceptsRecord, openSearch, searchEnded} from '../alerts/access';
+import {endingNotice} from '../alerts/ending';
 import {lockAlert, lockUser} from '../db/locks';
 import type {Tx} from '../db/store';
 import type {AlertRow, ParticipationRow} from '../db/tables';
 import {Refusal} from '../http/refusal';
+import {leaveNotice} from '../notifications/notices';
 import {leave} from './leave';
-import {findParticipation, judge} from './participations';
+import {findParticipation, judge, selectOwn} from './participations';
 
 /** A Join keeps its own time, however late it arrives, unless that time is absurd. */
 const MAX_BACKDATING_MS = 30 * DAY_MS;
@@ -37,17 +39,6 @@ async function makeRoom(tx: Tx, userId: string, joinedAt: number) {
   return null;
 }
 
-function findRepeat({db}: Tx, alertId: string, userId: string, id?: string) {
-  if (id) return findParticipation(db, id);
-  return db
-    .selectFrom('participations')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('alertId', '=', alertId)
-    .where('state', '!=', 'left')
-    .executeTakeFirst();
-}
-
 export async function joinSearch(
   tx: Tx,
   alertId: string,
@@ -57,7 +48,10 @@ export async function joinSearch(
   const {db, now} = tx;
   await lockUser(tx, userId);
   const alert = await lockAlert(tx, alertId);
-  const repeat = await findRepeat(tx, alertId, userId, id);
+  const earlier = await selectOwn(db, alertId, userId).execute();
+  const repeat = id
+    ? await findParticipation(db, id)
+    : earlier.find(({state}) => state !== 'left');
   if (repeat?.userId === userId && repeat.alertId === alertId) return repeat;
   if (repeat) throw new Refusal('id_taken', 'That id is already in use.');
 
@@ -68,6 +62,10 @@ export async function joinSearch(
     await openSearch(db, alertId, userId, now);
   }
   if (!isAccepted) throw searchEnded();
+
+  if (alert.status !== 'open' && earlier.length === 0) {
+    await leaveNotice(tx, [userId], endingNotice(alert, alert.status));
+  }
 
   const facts = {
     id: id ?? nanoid(),

@@ -4,7 +4,11 @@ import {lockAlert} from '../db/locks';
 import type {Tx} from '../db/store';
 import type {ParticipationRow} from '../db/tables';
 import {Refusal} from '../http/refusal';
-import {findParticipation, updateParticipation} from './participations';
+import {
+  findParticipation,
+  selectOwn,
+  updateParticipation,
+} from './participations';
 
 export function notJoined(): Refusal {
   return new Refusal('not_found', 'You are not part of this search.');
@@ -40,11 +44,7 @@ export async function leaveSearch(
 ): Promise<ParticipationRow> {
   const participation = participationId
     ? await findParticipation(tx.db, participationId)
-    : await tx.db
-        .selectFrom('participations')
-        .selectAll()
-        .where('userId', '=', userId)
-        .where('alertId', '=', alertId)
+    : await selectOwn(tx.db, alertId, userId)
         .orderBy(eb => eb('leftAt', 'is', null), 'desc')
         .orderBy('slot', 'desc')
         .executeTakeFirst();

@@ -84,6 +84,15 @@ export function findParticipation(
     .executeTakeFirst();
 }
 
+/** Each time that this user has joined this search. */
+export function selectOwn(db: Db, alertId: string, userId: string) {
+  return db
+    .selectFrom('participations')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('alertId', '=', alertId);
+}
+
 /** The state that these facts give now, and when the sweep must look again. */
 export function judge(
   facts: Omit<ParticipationRow, 'dueAt'>,

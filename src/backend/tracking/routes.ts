@@ -10,8 +10,9 @@ import {
 } from '../../common/schemas/tracking';
 import {openSearch} from '../alerts/access';
 import {epochOf} from '../alerts/epochs';
+import {sendSharedJson} from '../http/sharedJson';
 import {IdParams, queryNumber, type Routes} from '../http/validation';
-import {readTrackPage} from './history';
+import {createHistory} from './history';
 import {joinSearch} from './join';
 import {leaveSearch} from './leave';
 import {presentParticipation} from './participations';
@@ -24,6 +25,7 @@ const CursorQuery = v.partial(
 
 export const trackingRoutes: Routes = async app => {
   const {db, now, write} = app.store;
+  const pageOf = createHistory(db);
   app.addHook('onClose', startSweeping(app.store, app.log));
 
   app.post(
@@ -80,9 +82,10 @@ export const trackingRoutes: Routes = async app => {
         response: {200: TrackPage},
       },
     },
-    async ({user, params, query}) => {
+    async ({user, params, query}, reply) => {
       const search = await openSearch(db, params.id, user.id, now());
-      return readTrackPage(db, search, epochOf(search.alert, user), query);
+      const epoch = epochOf(search.alert, user);
+      return sendSharedJson(reply, await pageOf(search, epoch, query));
     },
   );
 };

@@ -1,0 +1,36 @@
+import {expect, onTestFinished, test} from 'vitest';
+import {createUser} from '../accounts/users';
+import {createTestDatabase} from '../testing/testDatabase';
+import {openStore} from './store';
+
+test('among parallel writes, one that fails undoes only its own rows and signals', async () => {
+  const database = await createTestDatabase();
+  const store = await openStore(database.env, Date.now);
+  onTestFinished(() => store.close().then(database.drop));
+  const heard = [];
+  store.signals.on('signal', ({userId}) => heard.push(userId));
+
+  const outcomes = await Promise.allSettled(
+    ['a', 'b', 'c'].map(subject =>
+      store.write(async tx => {
+        await createUser(tx, {provider: 'google', subject});
+        tx.publish({type: 'viewerStale', userId: subject});
+        if (subject === 'b') throw new Error('Refused');
+      }),
+    ),
+  );
+
+  expect(outcomes.map(({status}) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  expect(
+    await store.db
+      .selectFrom('users')
+      .select('subject')
+      .orderBy('subject')
+      .execute(),
+  ).toEqual([{subject: 'a'}, {subject: 'c'}]);
+  await expect.poll(() => heard.sort()).toEqual(['a', 'c']);
+});
