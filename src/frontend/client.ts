@@ -66,6 +66,14 @@ export function createClient(options: ClientOptions): Client {
     now,
     photos,
   });
+  const recorder = createRecorder({
+    api,
+    queue,
+    clock,
+    socket,
+    storage,
+    location,
+  });
   const cache = folderOf(folderOf(options.storage, userId), CACHE_FOLDER);
 
   // Whichever of the two gets through first ends the other's backoff.
@@ -87,7 +95,7 @@ export function createClient(options: ClientOptions): Client {
     clock,
     queue,
     socket,
-    recorder: createRecorder({api, queue, clock, socket, storage, location}),
+    recorder,
     watchSearch(alertId) {
       const watch = watchSearch(alertId, {api, socket, queue, cache, now});
       watches.add(watch);
@@ -109,6 +117,7 @@ export function createClient(options: ClientOptions): Client {
     close() {
       isClosed = true;
       for (const watch of watches) watch.close();
+      recorder.close();
       queue.close();
       socket.close();
     },

@@ -24,10 +24,12 @@ export function onClientMessage(
     listenTo(recorder.events, {
       zoneChanged: search => tell(newsMessage('zoneChanged', search)),
       stillSearching: search => tell(newsMessage('stillSearching', search)),
-      // In a pocket the socket may be down, and a refused upload the only news.
       ended({reason, ...search}) {
-        if (reason === 'elsewhere' || reason === 'refused') return;
-        if (!socket.store.getState().isLive) tell(newsMessage(reason, search));
+        // A live socket tells of the search's end in full. In a pocket it may be down.
+        const isToldAlready =
+          reason === 'refused' ||
+          (reason !== 'elsewhere' && socket.store.getState().isLive);
+        if (!isToldAlready) tell(newsMessage(reason, search));
       },
     }),
     listenTo(queue.events, {

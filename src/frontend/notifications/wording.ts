@@ -21,6 +21,14 @@ const titles = defineMessages({
   ended: {id: 'push.ended', defaultMessage: 'Search ended: {title}'},
   removed: {id: 'push.removed', defaultMessage: 'Alert hidden: {title}'},
   deleted: {id: 'push.deleted', defaultMessage: 'Alert deleted: {title}'},
+  unavailable: {
+    id: 'push.unavailable',
+    defaultMessage: 'Search unavailable: {title}',
+  },
+  elsewhere: {
+    id: 'push.elsewhere',
+    defaultMessage: 'Recording stopped: {title}',
+  },
   zoneChanged: {
     id: 'push.zoneChanged',
     defaultMessage: 'Zone changed: {title}',
@@ -48,12 +56,22 @@ const bodies = defineMessages<SearchNews>({
   removed: {
     id: 'push.removed.body',
     defaultMessage:
-      'Several people reported it, so tracking has stopped. They may still be missing.',
+      'Several people reported it, so tracking has stopped. This does not mean that the search has succeeded.',
   },
   deleted: {
     id: 'push.deleted.body',
     defaultMessage:
       'Its creator deleted it without giving an outcome. Tracking has stopped.',
+  },
+  unavailable: {
+    id: 'push.unavailable.body',
+    defaultMessage:
+      'It was deleted, or you reported it or blocked its creator. Tracking has stopped.',
+  },
+  elsewhere: {
+    id: 'push.elsewhere.body',
+    defaultMessage:
+      'You joined or left on another device, so this one has stopped recording.',
   },
   zoneChanged: {
     id: 'push.zoneChanged.body',

@@ -44,7 +44,7 @@ test('sleep is not taken for a change of the clock', () => {
   expect(clock.now()).toBe(world.now);
 });
 
-test('a flat battery resets the clock to 1970: stamps go on from where they were, until a reply', () => {
+test('a flat battery resets the clock to 1970: stamps go on from where they were, until it is put right', () => {
   const {world, clock, open} = setUp(0);
   world.now += MINUTE_MS;
   const lastStamp = clock.now();
@@ -55,7 +55,7 @@ test('a flat battery resets the clock to 1970: stamps go on from where they were
   expect(restarted.now()).toBe(lastStamp);
   world.now += 10_000;
   expect(restarted.now()).toBe(lastStamp + 10_000);
-  restarted.timeRequest()(world.now);
+  world.errorMs = 0;
   expect(restarted.now()).toBe(world.now);
 });
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {type Clock, SECOND_MS} from '../../common/time';
+import {MAX_FUTURE_MS} from '../../common/tracking/fix';
 import {type KeyValueStore, readStored, writeStored} from './storage';
 
 /** A device clock that is out by no more than this is left alone. */
@@ -19,14 +20,19 @@ export type ServerClock = {
   timeRequest(): (serverMs: number) => void;
 };
 
+/**
+ * A badly wrong clock that leaps by just its known error has been put right.
+ * The larger the error, the less likely it is that a sleep matched it by chance.
+ */
+function wasPutRight(offsetMs: number, leapMs: number): boolean {
+  const errorMs = Math.abs(offsetMs);
+  const marginMs = Math.max(READ_INTERVAL_MS, errorMs / 100);
+  return errorMs > MAX_FUTURE_MS && Math.abs(leapMs - offsetMs) <= marginMs;
+}
+
 /** The offset after the device's clock has moved by `leapMs` between two reads. */
 function offsetAfterLeap(offsetMs: number, leapMs: number): number {
-  const elapsedIfPutRight = leapMs - offsetMs;
-  const wasPutRight =
-    Math.abs(leapMs) > TOLERANCE_MS &&
-    elapsedIfPutRight >= -SECOND_MS &&
-    elapsedIfPutRight <= READ_INTERVAL_MS;
-  if (wasPutRight) return 0;
+  if (wasPutRight(offsetMs, leapMs)) return 0;
   // Time does not run backwards. A leap forwards cannot be told from sleep.
   return leapMs < -TOLERANCE_MS ? offsetMs - leapMs : offsetMs;
 }

@@ -232,13 +232,11 @@ test.for([
     const watch = await watchLive(phone, alert);
     expect(cachedKeys(phone)).not.toEqual([]);
     await end({server, phone, creator, alert});
-    await expect
-      .poll(watch.state)
-      .toMatchObject({
-        search: null,
-        isLive: false,
-        error: {code, isRefusal: true},
-      });
+    await expect.poll(watch.state).toMatchObject({
+      search: null,
+      isLive: false,
+      error: {code, isRefusal: true},
+    });
     expect(watch.trails()).toEqual([]);
     expect(cachedKeys(phone)).toEqual([]);
   },
