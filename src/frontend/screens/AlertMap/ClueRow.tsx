@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import type {LatLon} from '../../../common/geo';
+import type {Clue} from '../../../common/schemas/clue';
+import {formatAge} from '../../format';
+import {defineMessages} from '../../messages';
+import {Row} from './Row';
+import {MapIcon} from './symbols';
+import {describeFromPin} from './wording';
+
+const messages = defineMessages({
+  title: {
+    id: 'map.clue',
+    defaultMessage:
+      '{kind, select, sighting {Sighting} found {Found} comment {Comment} other {Clue}}, from {name}',
+  },
+});
+
+type Props = {clue: Clue; pin: LatLon; now: number; onPress(): void};
+
+export function ClueRow({clue, pin, now, onPress}: Props): ReactNode {
+  const intl = useIntl();
+  const age = formatAge(intl, Date.parse(clue.createdAt), now);
+  return (
+    <Row
+      symbol={<MapIcon name={clue.kind} />}
+      title={intl.formatMessage(messages.title, {
+        kind: clue.kind,
+        name: clue.authorName,
+      })}
+      detail={`${describeFromPin(intl, pin, clue)} · ${age}`}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import type {Gap} from '../../../../common/ground/gaps';
+import {Sheet} from '../../../components/Sheet';
+import {useNow} from '../../../hooks/useNow';
+import type {Person} from '../../../map/scene/people';
+import {defineMessages} from '../../../messages';
+import type {Clue} from '../../../../common/schemas/clue';
+import {ClueRow} from '../ClueRow';
+import {GapRow} from '../GapRow';
+import {useAlert} from '../liveMap';
+import {SearcherRow} from '../SearcherRow';
+import {SheetRows} from '../SheetRows';
+
+const messages = defineMessages({
+  title: {id: 'map.chooser', defaultMessage: 'Which one?'},
+});
+
+export type Target =
+  {clue: Clue} | {gap: Gap; index: number} | {person: Person};
+
+type Props = {
+  targets: Target[];
+  onChoose(target: Target): void;
+  onClose(): void;
+};
+
+/** Lists all that lay under one tap, so that nothing is hidden by what is drawn over it. */
+export function Chooser({targets, onChoose, onClose}: Props): ReactNode {
+  const {formatMessage} = useIntl();
+  const alert = useAlert();
+  const now = useNow();
+  return (
+    <Sheet open onClose={onClose} title={formatMessage(messages.title)}>
+      <SheetRows>
+        {targets.map((target, key) => {
+          const onPress = () => onChoose(target);
+          if ('clue' in target)
+            return (
+              <ClueRow
+                key={key}
+                {...target}
+                pin={alert}
+                now={now}
+                onPress={onPress}
+              />
+            );
+          if ('gap' in target)
+            return (
+              <GapRow key={key} {...target} pin={alert} onPress={onPress} />
+            );
+          return (
+            <SearcherRow
+              key={key}
+              {...target}
+              now={now}
+              isEnded={alert.status !== 'open'}
+              onPress={onPress}
+            />
+          );
+        })}
+      </SheetRows>
+    </Sheet>
+  );
+}

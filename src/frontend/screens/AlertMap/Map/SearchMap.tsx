@@ -1,0 +1,89 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, useSyncExternalStore, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import {useStore} from 'zustand';
+import {useClient} from '../../../contexts/ClientContext';
+import {useVisibleClues} from '../../../hooks/server/clues';
+import {metresPerPoint, type Insets} from '../../../map/camera';
+import {deviceOverlay} from '../../../map/layers/device';
+import {gapsOverlay} from '../../../map/layers/gaps';
+import {cluesOverlay, pinOverlay} from '../../../map/layers/pins';
+import {zoneOverlay} from '../../../map/layers/zone';
+import {MapCanvas} from '../../../map/MapCanvas';
+import {useCircle} from '../../../map/useCircle';
+import {defineMessages} from '../../../messages';
+import {statusAt} from '../../../tracking/status';
+import {useAlert, useGaps, useLiveMap, useWatched} from '../liveMap';
+import {useOwnPlace} from '../useOwnPlace';
+import {useCamera} from './useCamera';
+import {useTaps} from './useTaps';
+
+const messages = defineMessages({
+  label: {
+    id: 'map.label',
+    defaultMessage:
+      'Map of the search. Its gaps and searchers are also listed.',
+  },
+});
+
+export function SearchMap({insets}: {insets: Insets}): ReactNode {
+  const {formatMessage} = useIntl();
+  const {alertId, scene, choices} = useLiveMap();
+  const alert = useAlert();
+  const zone = useCircle(alert);
+  const gaps = useGaps();
+  const clues = useVisibleClues(alertId);
+  const ownPlace = useOwnPlace();
+  const unmarkedPlace = useHasOwnMarker(alertId) ? null : ownPlace;
+  const isLive = useWatched(state => state.isLive);
+  const isFocused = useIsFocused();
+  const map = useCamera(ownPlace);
+  const {onTap, chooser} = useTaps(clues, gaps);
+
+  const drawn = useSyncExternalStore(
+    scene.overlays.subscribe,
+    scene.overlays.getState,
+  );
+  const circle = useMemo(() => zoneOverlay(zone), [zone]);
+  const pin = useMemo(() => pinOverlay(zone), [zone]);
+  const gapMarks = useMemo(() => gapsOverlay(gaps), [gaps]);
+  const cluePins = useMemo(() => cluesOverlay(clues), [clues]);
+  const device = useMemo(() => deviceOverlay(unmarkedPlace), [unmarkedPlace]);
+  const overlays = useMemo(
+    () => [...drawn, circle, device, pin, cluePins, gapMarks],
+    [drawn, circle, device, pin, cluePins, gapMarks],
+  );
+
+  return (
+    <>
+      <MapCanvas
+        ref={map}
+        overlays={overlays}
+        opensOn={zone}
+        label={formatMessage(messages.label)}
+        insets={insets}
+        // A pulse says "now", which an old picture must not.
+        isStill={!isLive || !isFocused}
+        onTap={onTap}
+        onCameraChange={(camera, isByUser) => {
+          scene.setView({...camera, metresPerPixel: metresPerPoint(camera)});
+          if (isByUser) choices.setState({camera: 'free'});
+        }}
+        style={StyleSheet.absoluteFill}
+      />
+      {chooser}
+    </>
+  );
+}
+
+/** Outside the zone or inside their private circle, a searcher's marker stays behind. */
+function useHasOwnMarker(alertId: string): boolean {
+  const {recorder, clock} = useClient();
+  return useStore(
+    recorder.store,
+    ({recording}) =>
+      recording?.alertId === alertId &&
+      !['outside', 'private'].includes(statusAt(recording, clock.now())),
+  );
+}

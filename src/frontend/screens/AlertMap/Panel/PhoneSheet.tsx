@@ -1,0 +1,124 @@
+import BottomSheet, {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {useIntl} from 'react-intl';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {defineMessages} from '../../../messages';
+import {listenTo} from '../../../sync/listenTo';
+import {colors, floatingStyle, pressedStyle, space} from '../../../theme';
+import {useLiveMap} from '../liveMap';
+import {HEADER_HEIGHT} from '../Map/Header';
+import {Actions} from './Actions';
+import {Details} from './Details';
+import {SearcherList} from './SearcherList';
+import {Summary} from './Summary';
+
+const messages = defineMessages({
+  open: {id: 'panel.open', defaultMessage: 'Show details'},
+  close: {id: 'panel.close', defaultMessage: 'Show the map'},
+});
+
+const HANDLE_HEIGHT = 22;
+/** With very large text the summary outgrows this share of the screen, and is dragged up to be read. */
+const MOST_AT_REST = 0.6;
+
+/** At rest it shows the summary and the actions. Dragged up, it shows the rest. */
+export function PhoneSheet({
+  onRestingHeight,
+}: {
+  onRestingHeight(height: number): void;
+}): ReactNode {
+  const {formatMessage} = useIntl();
+  const {events} = useLiveMap();
+  const safeArea = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const sheet = useRef<BottomSheet>(null);
+  const list = useRef<BottomSheetFlatListMethods>(null);
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const [isOpen, setIsOpen] = useState(false);
+  const resting = Math.min(
+    HANDLE_HEIGHT + Math.max(summaryHeight, 1),
+    height * MOST_AT_REST,
+  );
+  const snapPoints = useMemo(() => [resting, '100%'], [resting]);
+
+  useEffect(() => {
+    if (summaryHeight > 0) onRestingHeight(resting);
+  }, [onRestingHeight, resting, summaryHeight]);
+  useEffect(
+    () => listenTo(events, {look: () => sheet.current?.collapse()}),
+    [events],
+  );
+
+  const Handle = useCallback(
+    () => (
+      <Pressable
+        role="button"
+        aria-label={formatMessage(isOpen ? messages.close : messages.open)}
+        onPress={() => sheet.current?.snapToIndex(isOpen ? 0 : 1)}
+        hitSlop={space.medium}
+        style={({pressed}) => [styles.handle, pressed && pressedStyle]}>
+        <View style={styles.grip} />
+      </Pressable>
+    ),
+    [formatMessage, isOpen],
+  );
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      topInset={safeArea.top + HEADER_HEIGHT}
+      accessible={false}
+      accessibilityRole="none"
+      handleComponent={Handle}
+      backgroundStyle={styles.background}
+      onChange={index => {
+        setIsOpen(index > 0);
+        if (index === 0)
+          list.current?.scrollToOffset({offset: 0, animated: false});
+      }}>
+      <SearcherList
+        List={BottomSheetFlatList}
+        ref={list}
+        paddingBottom={safeArea.bottom}>
+        <View
+          onLayout={({nativeEvent: {layout}}) =>
+            layout.height > 0 && setSummaryHeight(layout.height)
+          }
+          style={{paddingBottom: safeArea.bottom + space.medium}}>
+          <Summary isBrief />
+          <Actions />
+        </View>
+        <Details isUnderBrief />
+      </SearcherList>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {...floatingStyle, borderRadius: 20},
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  grip: {
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
+});

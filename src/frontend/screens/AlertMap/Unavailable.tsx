@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+} from '../../components/ScreenState';
+import {defineMessages} from '../../messages';
+import type {SearchWatch} from '../../sync/watch/searchWatch';
+import {space} from '../../theme';
+import {BackButton} from './BackButton';
+
+const messages = defineMessages({
+  unavailable: {
+    id: 'map.unavailable',
+    defaultMessage: 'This search is not available',
+  },
+});
+
+/** Loading, out of reach, or refused: deleted, hidden by reports, or closed to this user. */
+export function Unavailable({watch}: {watch: SearchWatch}): ReactNode {
+  const {formatMessage} = useIntl();
+  const error = useStore(watch.store, state => state.error);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <View style={styles.header}>
+        <BackButton />
+      </View>
+      <ScrollView contentContainerStyle={styles.body}>
+        {!error ? (
+          <LoadingState />
+        ) : error.isRefusal ? (
+          <EmptyState
+            icon="map-marker-off-outline"
+            title={formatMessage(messages.unavailable)}
+            message={error.message}
+          />
+        ) : (
+          <ErrorState error={error} onRetry={watch.refresh} />
+        )}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  header: {padding: space.medium},
+  body: {flexGrow: 1},
+});
