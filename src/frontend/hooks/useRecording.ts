@@ -32,7 +32,10 @@ export function useRecordingStatus(recording: Recording): {
   const now = useNow(SECOND_MS);
   const access = useLocationAccess();
   const {store} = useClient().recorder;
-  const hasFailed = useStore(store, state => state.hasFailedToStart);
+  const hasFailed = useStore(
+    store,
+    state => state.hasFailedToStart || state.isStorageFull,
+  );
   const isBlocked = hasFailed || isObstacle(access);
   return {status: isBlocked ? 'blocked' : statusAt(recording, now), now};
 }

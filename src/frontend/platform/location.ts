@@ -1,14 +1,17 @@
 import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
 import {Linking, Platform} from 'react-native';
 import type {LatLon} from '../../common/geo';
 import {MINUTE_MS, SECOND_MS} from '../../common/time';
 import {
   toPlace,
+  toReading,
   type LocationAccess,
   type LocationSource,
+  type ReadingsListener,
 } from '../tracking/locationSource';
 
-export const LOCATION_TASK = 'record-search-trail';
+const LOCATION_TASK = 'record-search-trail';
 
 const PLACE_MAX_AGE_MS = MINUTE_MS;
 const PLACE_TIMEOUT_MS = 10 * SECOND_MS;
@@ -27,7 +30,16 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-/** Readings arrive through the task in `locationTask.ts`, which outlives the screens. */
+/** Call at module level: the OS may start the app for this task alone. */
+export function defineLocationTask(onReadings: ReadingsListener): void {
+  TaskManager.defineTask<{locations?: Location.LocationObject[]} | null>(
+    LOCATION_TASK,
+    // An error comes with no data. iOS reports one each time it loses the signal.
+    ({data}) => onReadings(data?.locations?.map(toReading) ?? []),
+  );
+}
+
+/** Its readings arrive through the task, whoever started it. */
 export const deviceLocation: LocationSource = {
   start: () => Location.startLocationUpdatesAsync(LOCATION_TASK, TASK_OPTIONS),
   async stop() {

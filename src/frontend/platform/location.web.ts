@@ -61,6 +61,9 @@ function watch(onReadings: ReadingsListener): () => void {
   };
 }
 
+/** A page gets no positions unless it is open. */
+export function defineLocationTask(): void {}
+
 let release: (() => void) | null = null;
 
 /** Starting again renews the wake lock, which is lost whenever the page is hidden. */

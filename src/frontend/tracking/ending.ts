@@ -11,6 +11,8 @@ export const Ending = v.object({
     'ended',
     'removed',
     'deleted',
+    // Deleted, reported by this user, or raised by someone they blocked.
+    'unavailable',
     // The same person joined or left on another device.
     'elsewhere',
     'refused',
@@ -22,11 +24,16 @@ export type EndReason = Ending['reason'];
 const REASON_BY_CODE: Record<string, EndReason> = {
   search_ended: 'ended',
   search_removed: 'removed',
-  not_found: 'deleted',
+  not_found: 'unavailable',
   forbidden: 'refused',
 };
 
 /** Undefined for a refusal that concerns one request and not the whole participation. */
 export function endReasonOf(errorCode: string): EndReason | undefined {
   return REASON_BY_CODE[errorCode];
+}
+
+/** Whether it was inferred from a refusal, so that later news may give a better one. */
+export function isVague(reason: EndReason): boolean {
+  return reason === 'ended' || reason === 'unavailable';
 }

@@ -1,12 +1,7 @@
 import * as v from 'valibot';
-import {distanceM} from '../../common/geo';
 import type {Fix} from '../../common/tracking/fix';
-import {
-  Link,
-  traceFixes,
-  type Trace,
-  type TrailPoint,
-} from '../../common/tracking/trace';
+import {traceFixes, type Trace} from '../../common/tracking/trace';
+import {createTrail, patchTrail} from '../../common/trails/trail';
 import {readStored, writeStored, type KeyValueStore} from '../sync/storage';
 import {StoredFix} from './sampler';
 
@@ -16,10 +11,9 @@ const Page = v.array(StoredFix);
 
 /** One participation's part of the searcher's own trail, judged as the server will judge it. */
 export class OwnLeg {
-  /** In time order. Appended to in place; replaced when a late fix changes the past. */
-  points: TrailPoint[] = [];
+  /** Appended to in place; replaced when a late fix changes the past. */
+  trail = createTrail(0);
   trace: Trace | null = null;
-  distanceM = 0;
   /** In time order, where the pages are in order of arrival. */
   private fixes: Fix[] = [];
   private savedCount = 0;
@@ -58,20 +52,12 @@ export class OwnLeg {
     const index = this.fixes.findLastIndex(other => other.at <= fix.at) + 1;
     if (this.fixes[index - 1]?.at === fix.at) return;
     this.fixes.splice(index, 0, fix);
-    if (index === this.points.length) return this.extend(fix);
-    this.points = [];
-    this.trace = null;
-    this.distanceM = 0;
-    for (const held of this.fixes) this.extend(held);
-  }
-
-  private extend(fix: Fix): void {
-    const {points, trace} = traceFixes([fix], this.trace);
-    const isJoined = trace?.link === Link.ground || trace?.link === Link.line;
-    if (this.trace && isJoined) {
-      this.distanceM += distanceM(this.trace.lineEnd, fix);
-    }
-    this.points.push(...points);
+    const isLate = index < this.fixes.length - 1;
+    const {points, trace} = isLate
+      ? traceFixes(this.fixes)
+      : traceFixes([fix], this.trace);
+    if (isLate || this.fixes.length === 1) this.trail = createTrail(fix.lon);
+    patchTrail(this.trail, this.trail.points.length, points);
     this.trace = trace;
   }
 }

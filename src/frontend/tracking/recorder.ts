@@ -4,9 +4,10 @@ import type {LatLon} from '../../common/geo';
 import type {Alert} from '../../common/schemas/alert';
 import type {Reading} from '../../common/tracking/fix';
 import type {TrailPoint} from '../../common/tracking/trace';
+import {trailLengthM} from '../../common/trails/trail';
 import type {Zone} from '../../common/zone';
 import {folderOf, type KeyValueStore} from '../sync/storage';
-import type {Ending, EndReason} from './ending';
+import {isVague, type Ending, type EndReason} from './ending';
 import {History} from './history';
 import type {LocationSource} from './locationSource';
 import {startPrivacy} from './privacy';
@@ -62,7 +63,7 @@ export class Recorder {
     });
   }
 
-  /** Needs no network and no fix. Joining another search leaves the first. */
+  /** Needs no network and no fix. Leaves any other search. Rejects if storage is full. */
   async join({alert, privateAround}: JoinRequest): Promise<void> {
     const {queue, clock} = this.parts;
     if (this.saved()?.alertId === alert.id) return this.resume();
@@ -75,14 +76,12 @@ export class Recorder {
     this.history.addLeg(alertId, participationId, privacy.circles);
     queue.addJoin({id: participationId, alertId, at: joinedAt});
     this.store.save({recording, ending: null});
-    void queue.flush();
     await this.switchLocation();
   }
 
   async leave(): Promise<void> {
-    this.queueLeave();
+    this.store.attempt(() => this.queueLeave());
     this.store.save({recording: null});
-    void this.parts.queue.flush();
     await this.switchLocation();
   }
 
@@ -102,7 +101,8 @@ export class Recorder {
   readonly accept = async (readings: readonly Reading[]): Promise<void> => {
     const recording = this.saved();
     if (!recording) return this.resume();
-    this.record(recording, readings);
+    const isSaved = this.store.attempt(() => this.record(recording, readings));
+    this.store.setState({isStorageFull: !isSaved});
     await Promise.all([this.parts.queue.flushIfDue(), this.tick()]);
     // The server's answer may have ended the search.
     await this.locationChange;
@@ -111,15 +111,26 @@ export class Recorder {
   /** Does what falls due with time. Call it on a timer too, for when no readings come. */
   async tick(): Promise<void> {
     const now = this.parts.clock.now();
-    const {recording, ending} = this.store.load();
-    this.store.setState({recording, ending});
+    const recording = this.saved();
+    const held = this.store.getState().recording;
+    // Another tab has joined or left.
+    if (recording?.participationId !== held?.participationId)
+      await this.resume();
     if (!recording) return;
-    if (isWeakGpsWarningDue(recording, now)) {
-      this.amend({warnedOfWeakGpsAt: now});
+    if (recording.heardAt !== held?.heardAt) {
+      this.store.setState({recording});
+      this.events.emit('trail', recording.alertId);
+    }
+    if (
+      isWeakGpsWarningDue(recording, now) &&
+      this.amend({warnedOfWeakGpsAt: now})
+    ) {
       this.events.emit('weakGps', recording);
     }
-    if (isStillSearchingDue(recording, now)) {
-      this.amend({askedIfSearchingAt: now});
+    if (
+      isStillSearchingDue(recording, now) &&
+      this.amend({askedIfSearchingAt: now})
+    ) {
       this.events.emit('stillSearching', recording);
     }
     await this.news.checkIfDue();
@@ -129,7 +140,10 @@ export class Recorder {
   ownTrail(alertId: string): {participationId: string; points: TrailPoint[]}[] {
     return this.history
       .legsOf(alertId)
-      .map(({participationId, points}) => ({participationId, points}));
+      .map(({participationId, trail}) => ({
+        participationId,
+        points: trail.points,
+      }));
   }
 
   /** From now on, the places kept private in this search are recorded like any other. */
@@ -155,7 +169,7 @@ export class Recorder {
     const {clock, queue} = this.parts;
     const {alertId, participationId} = from;
     const leg = this.history.leg(participationId);
-    const pointCount = leg.points.length;
+    const pointCount = leg.trail.points.length;
     const now = clock.now();
     const inOrder = readings
       .map(reading => ({...reading, at: clock.correct(reading.at)}))
@@ -173,10 +187,11 @@ export class Recorder {
       if (step.upload) queue.addFix(participationId, step.upload);
       if (step.upload && step.isOnTrail) leg.add(step.upload);
     }
-    const {distanceM, trace} = leg;
-    const lastMoveAt = trace?.lastMoveAt ?? recording.joinedAt;
+    const distanceM = trailLengthM(leg.trail);
+    const lastMoveAt = leg.trace?.lastMoveAt ?? recording.joinedAt;
     this.store.save({recording: {...recording, distanceM, lastMoveAt}});
-    if (leg.points.length > pointCount) this.events.emit('trail', alertId);
+    if (leg.trail.points.length > pointCount)
+      this.events.emit('trail', alertId);
   }
 
   private followAlert({id, title, lat, lon, radiusM}: Alert): void {
@@ -199,11 +214,17 @@ export class Recorder {
     }
     if (recording?.alertId === alertId) {
       const ending = {alertId, title: recording.title, reason};
-      this.store.save({recording: null, ending});
+      // The search may be going on without them.
+      if (reason === 'unavailable') this.store.attempt(() => this.queueLeave());
+      this.store.attempt(() => this.store.save({recording: null, ending}));
       void this.switchLocation();
       this.events.emit('ended', ending);
-    } else if (told?.alertId === alertId && reason !== 'elsewhere') {
-      this.store.save({ending: {...told, reason}});
+    } else if (
+      told?.alertId === alertId &&
+      isVague(told.reason) &&
+      !isVague(reason)
+    ) {
+      this.store.attempt(() => this.store.save({ending: {...told, reason}}));
     }
   }
 
@@ -234,9 +255,12 @@ export class Recorder {
     return this.store.load().recording;
   }
 
-  private amend(change: Partial<Recording>): void {
-    const recording = this.saved();
-    if (recording) this.store.save({recording: {...recording, ...change}});
+  private amend(change: Partial<Recording>): boolean {
+    const saved = this.saved();
+    const recording = saved && {...saved, ...change};
+    return (
+      !!recording && this.store.attempt(() => this.store.save({recording}))
+    );
   }
 }
 

@@ -8,12 +8,17 @@ type Saved = {recording: Recording | null; ending: Ending | null};
 export type RecorderState = Saved & {
   /** The device would not start sending positions. */
   hasFailedToStart: boolean;
+  /** The last attempt to save found no room. */
+  isStorageFull: boolean;
 };
 
 export type RecorderStore = StoreApi<RecorderState> & {
   /** Reads what is saved rather than what is held, since another tab may have changed it. */
   load(): Saved;
+  /** Throws when storage is full. */
   save(change: Partial<Saved>): void;
+  /** Runs `write`, noting a full storage instead of throwing. Says whether it went through. */
+  attempt(write: () => void): boolean;
 };
 
 export function createRecorderStore(storage: KeyValueStore): RecorderStore {
@@ -21,7 +26,11 @@ export function createRecorderStore(storage: KeyValueStore): RecorderStore {
     recording: readStored(storage, 'recording', Recording) ?? null,
     ending: readStored(storage, 'ending', Ending) ?? null,
   });
-  const store = createStore(() => ({...load(), hasFailedToStart: false}));
+  const store = createStore(() => ({
+    ...load(),
+    hasFailedToStart: false,
+    isStorageFull: false,
+  }));
   return {
     ...store,
     load,
@@ -31,6 +40,15 @@ export function createRecorderStore(storage: KeyValueStore): RecorderStore {
         else storage.remove(key);
       }
       store.setState(change);
+    },
+    attempt(write) {
+      try {
+        write();
+        return true;
+      } catch {
+        store.setState({isStorageFull: true});
+        return false;
+      }
     },
   };
 }

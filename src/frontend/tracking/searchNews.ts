@@ -1,12 +1,13 @@
 import type {AxiosInstance} from 'axios';
 import * as v from 'valibot';
 import type {Alert} from '../../common/schemas/alert';
-import type {LiveEventOf} from '../../common/schemas/live';
 import {Search} from '../../common/schemas/search';
 import type {Participation} from '../../common/schemas/tracking';
 import {MINUTE_MS} from '../../common/time';
 import {ApiError} from '../sync/api';
 import type {ServerClock} from '../sync/clock';
+import {listenTo} from '../sync/listenTo';
+import type {Refusal} from '../sync/queue/lane';
 import type {UploadQueue} from '../sync/queue/queue';
 import type {LiveSocket} from '../sync/socket';
 import {endReasonOf, type EndReason} from './ending';
@@ -54,15 +55,7 @@ export function followSearch(
     onEnd(alertId, 'elsewhere');
   }
 
-  function hearResolved({alertId, status}: LiveEventOf<'resolved'>) {
-    onEnd(alertId, status);
-  }
-
-  function hearRefusal(refusal: {
-    kind: string;
-    code: string;
-    participationId?: string;
-  }) {
+  function hearRefusal(refusal: Refusal) {
     const current = recording();
     if (!current || refusal.participationId !== current.participationId) return;
     const reason =
@@ -92,13 +85,18 @@ export function followSearch(
     }
   }
 
-  socket.events.on('alert', hearAlert);
-  socket.events.on('participation', hearParticipation);
-  socket.events.on('resolved', hearResolved);
-  queue.events.on('refused', hearRefusal);
-  const unsubscribe = socket.store.subscribe(({isLive}, before) => {
-    if (isLive && !before.isLive) void check();
-  });
+  const stops = [
+    listenTo(socket.events, {
+      alert: hearAlert,
+      participation: hearParticipation,
+      resolved: ({alertId, status}) => onEnd(alertId, status),
+      stale: ({alertId}) => alertId === recording()?.alertId && check(),
+    }),
+    listenTo(queue.events, {refused: hearRefusal}),
+    socket.store.subscribe(({isLive}, before) => {
+      if (isLive && !before.isLive) void check();
+    }),
+  ];
 
   return {
     check,
@@ -107,11 +105,7 @@ export function followSearch(
     },
     close() {
       isClosed = true;
-      socket.events.off('alert', hearAlert);
-      socket.events.off('participation', hearParticipation);
-      socket.events.off('resolved', hearResolved);
-      queue.events.off('refused', hearRefusal);
-      unsubscribe();
+      for (const stop of stops) stop();
     },
   };
 }

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import type {LatLon} from '../../../../common/geo';
 import type {Alert} from '../../../../common/schemas/alert';
 import {Button} from '../../../components/Button';
+import {ErrorText} from '../../../components/ErrorText';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useClient} from '../../../contexts/ClientContext';
@@ -39,6 +40,11 @@ const messages = defineMessages({
     defaultMessage: 'Keep {metres} m around here private',
   },
   setOff: {id: 'join.setOff', defaultMessage: 'Join and head there'},
+  storageFull: {
+    id: 'join.storageFull',
+    defaultMessage:
+      'This device’s storage is full. Free some space, then try again.',
+  },
   cancel: {id: 'join.cancel', defaultMessage: 'Not now'},
 });
 
@@ -56,12 +62,14 @@ export function JoinSheet({alert, onClose}: Props): ReactNode {
   const {recorder} = useClient();
   const other = useRecording();
   const start = useStartPlace();
+  const [hasFailed, setHasFailed] = useState(false);
   const isChoice = isPrivacyAChoice(alert, start);
 
   async function join(privateAround?: LatLon | 'here') {
     if ((await requestLocationAccess()) !== 'ready') return;
-    onClose();
-    await recorder.join({alert, privateAround});
+    await recorder
+      .join({alert, privateAround})
+      .then(onClose, () => setHasFailed(true));
   }
   const joinPrivately = () => void join(start ?? 'here');
 
@@ -73,7 +81,7 @@ export function JoinSheet({alert, onClose}: Props): ReactNode {
       iconColor="accent"
       title={formatMessage(messages.title)}
       message={formatMessage(messages.whoSees)}>
-      {other && (
+      {other && other.alertId !== alert.id && (
         <Text variant="smallLabel" centered>
           {formatMessage(messages.leavesOther, {title: other.title})}
         </Text>
@@ -81,6 +89,11 @@ export function JoinSheet({alert, onClose}: Props): ReactNode {
       <Text variant="small" color="secondary" centered>
         {formatMessage(isChoice ? messages.nearHome : messages.farAway)}
       </Text>
+      <ErrorText
+        error={
+          hasFailed ? new Error(formatMessage(messages.storageFull)) : null
+        }
+      />
       {isChoice ? (
         <>
           <Button

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
+import {useStore} from 'zustand';
 import {distanceM} from '../../../../common/geo';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {useClient} from '../../../contexts/ClientContext';
@@ -45,6 +46,11 @@ const messages = defineMessages({
     id: 'advice.blocked',
     defaultMessage: 'The app cannot read your location.',
   },
+  storageFull: {
+    id: 'advice.storageFull',
+    defaultMessage:
+      'This device’s storage is full. Free some space, and recording goes on.',
+  },
   fix: {id: 'advice.fix', defaultMessage: 'Fix this'},
 });
 
@@ -73,6 +79,9 @@ function BlockedAdvice(): ReactNode {
   const {recorder} = useClient();
   const access = useLocationAccess();
   const [isOpen, setIsOpen] = useState(false);
+  const isStorageFull = useStore(recorder.store, state => state.isStorageFull);
+  if (isStorageFull) return <Note text={formatMessage(messages.storageFull)} />;
+
   async function fix() {
     if ((await requestLocationAccess()) === 'ready') await recorder.resume();
     else setIsOpen(true);

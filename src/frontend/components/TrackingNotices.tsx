@@ -1,0 +1,90 @@
+import {useEffect, useRef, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+import {useClient} from '../contexts/ClientContext';
+import {useLocationAccess} from '../hooks/useLocationAccess';
+import {useIsRecording} from '../hooks/useRecording';
+import {defineMessages} from '../messages';
+import type {EndReason} from '../tracking/ending';
+import {isObstacle} from '../tracking/locationSource';
+import {Button} from './Button';
+import {Sheet} from './Sheet';
+
+const messages = defineMessages({
+  title: {id: 'ending.title', defaultMessage: 'Recording has stopped'},
+  ok: {id: 'ending.ok', defaultMessage: 'OK'},
+});
+
+const reasons = defineMessages<EndReason>({
+  found: {
+    id: 'ending.found',
+    defaultMessage:
+      '“{title}” has been marked as found. Thank you for searching.',
+  },
+  cancelled: {
+    id: 'ending.cancelled',
+    defaultMessage: '“{title}” was called off by the person who raised it.',
+  },
+  ended: {
+    id: 'ending.ended',
+    defaultMessage: '“{title}” was ended by the person who raised it.',
+  },
+  removed: {
+    id: 'ending.removed',
+    defaultMessage:
+      '“{title}” was hidden after several people reported it. Whoever or whatever was lost may still be missing.',
+  },
+  deleted: {
+    id: 'ending.deleted',
+    defaultMessage: '“{title}” was deleted by the person who raised it.',
+  },
+  unavailable: {
+    id: 'ending.unavailable',
+    defaultMessage:
+      '“{title}” is no longer open to you. It was deleted, or you reported it or blocked the person who raised it.',
+  },
+  elsewhere: {
+    id: 'ending.elsewhere',
+    defaultMessage:
+      'You joined or left a search on another device, so this one no longer records “{title}”.',
+  },
+  refused: {
+    id: 'ending.refused',
+    defaultMessage: 'The server would not let you take part in “{title}”.',
+  },
+});
+
+/** Mounted once, over every screen: says why recording stopped by itself. */
+export function TrackingNotices(): ReactNode {
+  const {formatMessage} = useIntl();
+  const {recorder} = useClient();
+  const ending = useStore(recorder.store, state => state.ending);
+  const isRecording = useIsRecording();
+  if (isRecording) return <RestartWhenAllowed />;
+  if (!ending) return null;
+  const {reason, title} = ending;
+  const dismiss = () => recorder.dismiss('ending');
+  return (
+    <Sheet
+      open
+      onClose={dismiss}
+      icon={reason === 'found' ? 'check' : 'map-marker-off-outline'}
+      iconColor={reason === 'found' ? 'active' : 'accent'}
+      title={formatMessage(messages.title)}
+      message={formatMessage(reasons[reason], {title})}>
+      <Button label={formatMessage(messages.ok)} onPress={dismiss} />
+    </Sheet>
+  );
+}
+
+/** Losing location ends the device's watch, and getting it back does not restart it. */
+function RestartWhenAllowed(): ReactNode {
+  const {recorder} = useClient();
+  const isBlocked = isObstacle(useLocationAccess());
+  const wasBlocked = useRef(isBlocked);
+  useEffect(() => {
+    if (wasBlocked.current && !isBlocked) void recorder.resume();
+    wasBlocked.current = isBlocked;
+  }, [isBlocked, recorder]);
+  return null;
+}
