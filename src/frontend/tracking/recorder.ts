@@ -138,12 +138,10 @@ export class Recorder {
 
   /** One entry for each time that the search was joined on this phone. */
   ownTrail(alertId: string): {participationId: string; points: TrailPoint[]}[] {
-    return this.history
-      .legsOf(alertId)
-      .map(({participationId, trail}) => ({
-        participationId,
-        points: trail.points,
-      }));
+    return this.history.legsOf(alertId).map(({participationId, trail}) => ({
+      participationId,
+      points: trail.points,
+    }));
   }
 
   /** From now on, the places kept private in this search are recorded like any other. */
