@@ -24,7 +24,7 @@ test('join from 3 km outside the zone: on the way; those coordinates are in no r
   const log = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
   onTestFinished(() => log.mockRestore());
   const {server, phone, alert, creator, search, points, seen} =
-    await startOuting({env: {LOG_LEVEL: 'trace'}});
+    await startOuting({env: {LOG_LEVEL: 'debug'}});
   const live = await creator.connect();
   await live.subscribe(alert.id);
 
