@@ -20,7 +20,7 @@ export function createScene({alert, viewerId, now}: Options): Scene {
   const roster = createRoster(viewerId, alert.lon);
   const lines = createLines(roster.tracks);
   const focus = createFocus();
-  const markers = createMarkers();
+  const markers = createMarkers(alert.lon);
   const overlays = createOverlays({
     history: lines.historySources,
     recent: lines.recentSources,

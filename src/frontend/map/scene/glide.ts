@@ -1,40 +1,65 @@
-import type {Position} from 'geojson';
+import {distanceM, wrapLon, type LatLon} from '../../../common/geo';
 import {MINUTE_MS, SECOND_MS} from '../../../common/time';
-import {Link} from '../../../common/tracking/trace';
+import {Link, type TrailPoint} from '../../../common/tracking/trace';
 import {indexAt} from '../../../common/trails/bisect';
-import {toPosition, type Trail} from '../../../common/trails/trail';
 
-/** Far shorter than the 15 s between uploads: a marker spends most of its time on the last fix. */
-export const GLIDE_MS = 3 * SECOND_MS;
+/** Others get about half the time between two uploads. The viewer knows where they are now. */
+export const GLIDE_MS = {others: 8 * SECOND_MS, viewer: SECOND_MS} as const;
 /** A longer walk than this is a backlog, which is not replayed. */
 const LONGEST_WALK_MS = MINUTE_MS;
 
-export type Glide = {path: Position[]; startedAt: number};
+export type Glide = {
+  path: LatLon[];
+  startedAt: number;
+  durationMs: number;
+  metresPerMs: number;
+};
 
 /** The way walked after `sinceAt`, or null if it is long or broken, so the marker must jump. */
-export function wayAfter(trail: Trail, sinceAt: number): Position[] | null {
-  const {points, nearLon} = trail;
+export function wayAfter(
+  points: TrailPoint[],
+  sinceAt: number,
+): LatLon[] | null {
   const latestAt = points.at(-1)?.at ?? 0;
   if (latestAt <= sinceAt || latestAt - sinceAt > LONGEST_WALK_MS) return null;
   const way = points.slice(indexAt(points, sinceAt + 1));
-  return way.some(({link}) => link === Link.start)
-    ? null
-    : way.map(point => toPosition(point, nearLon));
+  return way.some(({link}) => link === Link.start) ? null : way;
 }
 
-/** A position on the path, and the part of the path that is still ahead of it. */
-export function glideAt(
-  {path, startedAt}: Glide,
+export function startGlide(
+  path: LatLon[],
   now: number,
-): {position: Position; ahead: Position[]} {
-  const progress = (now - startedAt) / GLIDE_MS;
-  if (progress < 0 || progress >= 1) return {position: path.at(-1)!, ahead: []};
-  const along = progress * (path.length - 1);
-  const index = Math.floor(along);
-  const between = (axis: number) => {
-    const from = path[index]![axis]!;
-    const value = from + (path[index + 1]![axis]! - from) * (along - index);
-    return Math.round(value * 1e6) / 1e6;
+  durationMs: number,
+): Glide {
+  let metres = 0;
+  for (let index = 1; index < path.length; index++) {
+    metres += distanceM(path[index - 1]!, path[index]!);
+  }
+  return {path, startedAt: now, durationMs, metresPerMs: metres / durationMs};
+}
+
+/** How many of the path's steps are done. A clock that was set back ends the glide. */
+function stepsDone({path, startedAt, durationMs}: Glide, now: number): number {
+  const progress = (now - startedAt) / durationMs;
+  return (progress < 0 || progress > 1 ? 1 : progress) * (path.length - 1);
+}
+
+/** Once the glide is over, this is the path's last place itself. */
+export function placeOn(glide: Glide, now: number): LatLon {
+  const steps = stepsDone(glide, now);
+  const share = steps % 1;
+  const from = glide.path[steps - share]!;
+  if (share === 0) return from;
+  const to = glide.path[steps - share + 1]!;
+  return {
+    lat: Math.round((from.lat + (to.lat - from.lat) * share) * 1e6) / 1e6,
+    lon:
+      Math.round((from.lon + wrapLon(to.lon - from.lon) * share) * 1e6) / 1e6,
   };
-  return {position: [between(0), between(1)], ahead: path.slice(index + 1)};
+}
+
+/** Where the marker is now, and the places still ahead of it. */
+export function restOf(glide: Glide, now: number): LatLon[] {
+  const next = Math.floor(stepsDone(glide, now)) + 1;
+  return [placeOn(glide, now), ...glide.path.slice(next)];
 }

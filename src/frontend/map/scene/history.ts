@@ -74,7 +74,10 @@ export function createHistory(tracks: ReadonlyMap<number, Track>): History {
   }
 
   function mergeSmallestPair(): void {
-    const sizes = chunks.slice(1).map(({size}, i) => size + chunks[i]!.size);
+    // Never the newest, which is redrawn every minute.
+    const sizes = chunks
+      .slice(1, -1)
+      .map(({size}, i) => size + chunks[i]!.size);
     const size = Math.min(...sizes);
     const index = sizes.indexOf(size);
     const {to} = chunks[index + 1]!;

@@ -1,7 +1,14 @@
-import type {Feature, Point, Position} from 'geojson';
+import type {Feature} from 'geojson';
 import {distanceM, type LatLon} from '../../../common/geo';
 import {toPosition, type Trail} from '../../../common/trails/trail';
-import {glideAt, wayAfter, type Glide} from './glide';
+import {
+  GLIDE_MS,
+  placeOn,
+  restOf,
+  startGlide,
+  wayAfter,
+  type Glide,
+} from './glide';
 import type {Person} from './people';
 import {createSource, type Source} from './source';
 
@@ -11,9 +18,9 @@ const VIEW_RADIUS_PX = 900;
 export type View = LatLon & {metresPerPixel: number};
 
 type Marker = {
-  feature: Feature<Point>;
+  properties: Pick<Person, 'userId' | 'state'>;
   /** Where it is heading, or resting, and the time of that fix. */
-  target: Position;
+  target: LatLon;
   at: number;
 };
 
@@ -26,103 +33,86 @@ export type Markers = {
   settle(): void;
   /** Publishes what has changed. */
   update(now: number): void;
-  /** Publishes a frame only if someone looking at `view` would see a difference. */
+  /** Publishes a frame only if someone looking at `view` would see a marker move a pixel. */
   animate(now: number, view: View): void;
 };
 
-const toPlace = ([lon, lat]: Position): LatLon => ({lat: lat!, lon: lon!});
-
-function moved(feature: Feature<Point>, coordinates: Position): Feature<Point> {
-  const {type, properties} = feature;
-  return {type, properties, geometry: {type: 'Point', coordinates}};
-}
-
-export function createMarkers(): Markers {
+export function createMarkers(nearLon: number): Markers {
   const source = createSource('markers');
   const markers = new Map<string, Marker>();
-  const glides = new Map<Marker, Glide>();
+  const glides = new Map<string, Glide>();
+  const features = new Map<string, Feature>();
   let hasChanged = false;
+  let drawnAt = 0;
+
+  function draw({properties}: Marker, place: LatLon): void {
+    const coordinates = toPosition(place, nearLon);
+    const geometry = {type: 'Point', coordinates} as const;
+    features.set(properties.userId, {type: 'Feature', properties, geometry});
+    hasChanged = true;
+  }
+
+  function remove(userId: string): void {
+    markers.delete(userId);
+    glides.delete(userId);
+    if (features.delete(userId)) hasChanged = true;
+  }
 
   function advance(now: number): void {
-    glides.forEach((glide, marker) => {
-      const {position, ahead} = glideAt(glide, now);
-      marker.feature = moved(marker.feature, position);
-      if (ahead.length === 0) glides.delete(marker);
-      hasChanged = true;
+    glides.forEach((glide, userId) => {
+      const place = placeOn(glide, now);
+      draw(markers.get(userId)!, place);
+      if (place === glide.path.at(-1)) glides.delete(userId);
     });
   }
 
   function update(now: number): void {
     advance(now);
-    if (!hasChanged) return;
-    const features: Feature[] = [];
-    markers.forEach(marker => features.push(marker.feature));
-    source.publish(features);
+    if (hasChanged) source.publish([...features.values()]);
     hasChanged = false;
-  }
-
-  function isSeenMoving(marker: Marker, position: Position, view: View) {
-    const place = toPlace(position);
-    const drawn = toPlace(marker.feature.geometry.coordinates);
-    return (
-      distanceM(drawn, place) >= view.metresPerPixel &&
-      distanceM(view, place) <= view.metresPerPixel * VIEW_RADIUS_PX
-    );
+    drawnAt = now;
   }
 
   return {
     source,
     update,
 
-    move({userId, state, place, lastFixAt}, trail, mayGlide, now) {
+    move({userId, state, place, lastFixAt, isViewer}, {points}, mayGlide, now) {
+      if (!place) return remove(userId);
       const old = markers.get(userId);
-      const glide = old && glides.get(old);
-      if (old) glides.delete(old);
-      if (!place) {
-        hasChanged = markers.delete(userId) || hasChanged;
-        return;
-      }
-      const target = toPosition(place, trail.nearLon);
-      const feature: Feature<Point> = {
-        type: 'Feature',
+      const glide = glides.get(userId);
+      const marker = {
         properties: {userId, state},
-        geometry: {type: 'Point', coordinates: target},
+        target: place,
+        at: lastFixAt,
       };
-      const marker = {feature, target, at: lastFixAt};
       markers.set(userId, marker);
-      hasChanged = true;
+      draw(marker, place);
+      glides.delete(userId);
       if (!old || !mayGlide || state !== 'active') return;
 
-      const way = wayAfter(trail, old.at);
-      if (way && lastFixAt === trail.points.at(-1)?.at) {
-        const {position, ahead} = glide
-          ? glideAt(glide, now)
-          : {position: old.target, ahead: []};
-        glides.set(marker, {
-          path: [position, ...ahead, ...way],
-          startedAt: now,
-        });
-      } else if (glide && old.at === lastFixAt) {
-        glides.set(marker, glide);
+      const way = wayAfter(points, old.at);
+      if (way && distanceM(way.at(-1)!, place) === 0) {
+        const path = [...(glide ? restOf(glide, now) : [old.target]), ...way];
+        const durationMs = GLIDE_MS[isViewer ? 'viewer' : 'others'];
+        glides.set(userId, startGlide(path, now, durationMs));
+      } else if (glide && distanceM(old.target, place) === 0) {
+        glides.set(userId, glide);
       }
     },
 
     keepOnly(isKept) {
-      markers.forEach((marker, userId) => {
-        if (isKept(userId)) return;
-        markers.delete(userId);
-        glides.delete(marker);
-        hasChanged = true;
-      });
+      for (const userId of markers.keys()) if (!isKept(userId)) remove(userId);
     },
 
     settle: () => advance(Infinity),
 
     animate(now, view) {
-      for (const [marker, glide] of glides) {
-        if (isSeenMoving(marker, glideAt(glide, now).position, view)) {
-          return update(now);
-        }
+      const onePixelSpeed = view.metresPerPixel / (now - drawnAt);
+      const viewRadiusM = view.metresPerPixel * VIEW_RADIUS_PX;
+      for (const {metresPerMs, path} of glides.values()) {
+        if (metresPerMs < onePixelSpeed) continue;
+        if (distanceM(view, path[0]!) <= viewRadiusM) return update(now);
       }
     },
   };
