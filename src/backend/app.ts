@@ -1,17 +1,21 @@
 import compress from '@fastify/compress';
-import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
 import Fastify, {type FastifyInstance} from 'fastify';
-import {SERVER_TIME_HEADER} from '../common/schemas/serverInfo';
+import {MINUTE_MS} from '../common/time';
 import {accountRoutes} from './accounts/routes';
 import {requireSession} from './accounts/sessions';
 import {alertRoutes} from './alerts/routes';
 import {clueRoutes} from './clues/routes';
 import type {Config} from './config';
 import type {Store} from './db/store';
+import {exportRoutes} from './exports/routes';
 import {housekeeping} from './housekeeping';
-import {errorReplies} from './http/errors';
+import {drain} from './http/drain';
+import {errorReplies, sendError} from './http/errors';
+import {headers, stampReply} from './http/headers';
 import {infoRoutes} from './http/infoRoutes';
 import {openApi} from './http/openApi';
+import {limitByAccount, limitByAddress} from './http/rateLimits';
 import {validation} from './http/validation';
 import {webApp} from './http/webApp';
 import {liveRoutes, liveSockets} from './live/routes';
@@ -27,8 +31,21 @@ declare module 'fastify' {
   }
 }
 
+export const MAX_BODY_BYTES = 1024 * 1024;
+
+/** Time enough for a photo to arrive over a poor signal. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
 export function buildApp(config: Config, store: Store): FastifyInstance {
   const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+    // A request that arrives while draining is answered like any other.
+    return503OnClosing: false,
+    // An address that cannot be decoded reaches no hook.
+    frameworkErrors: (error, request, reply) =>
+      sendError(error, request, stampReply(reply)),
     logger: {
       level: config.LOG_LEVEL,
       // The route, not the URL: a query string can hold a position.
@@ -42,28 +59,28 @@ export function buildApp(config: Config, store: Store): FastifyInstance {
   });
   app.decorate('config', config);
   app.decorate('store', store);
-  app.addHook('onSend', (_request, reply, payload, done) => {
-    reply.header(SERVER_TIME_HEADER, store.now());
-    done(null, payload);
-  });
 
+  app.register(drain);
   app.register(validation);
   app.register(errorReplies);
   app.register(liveSockets);
-  app.register(cors, {
-    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER, 'retry-after'],
-  });
+  app.register(headers);
   app.register(compress, {encodings: ['gzip'], globalDecompression: false});
+  app.register(rateLimit, {global: false});
   app.register(openApi);
   app.register(webApp);
   app.register(infoRoutes);
-  app.register(signInRoutes);
+  app.register(async signingIn => {
+    limitByAddress(signingIn);
+    signingIn.register(signInRoutes);
+  });
   app.register(async signedIn => {
-    signedIn.register(requireSession);
+    await signedIn.register(requireSession);
+    limitByAccount(signedIn);
     signedIn.register(accountRoutes);
     signedIn.register(alertRoutes);
     signedIn.register(trackingRoutes);
+    signedIn.register(exportRoutes);
     signedIn.register(clueRoutes);
     signedIn.register(mediaRoutes);
     signedIn.register(moderationRoutes);

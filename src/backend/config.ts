@@ -1,3 +1,4 @@
+import {isIP} from 'node:net';
 import * as v from 'valibot';
 import {missingProviderSettings} from './signIn/settings';
 
@@ -16,6 +17,18 @@ const WebAddress = v.pipe(
   v.regex(/^https?:/, 'must start with http:// or https://'),
 );
 
+function isSubnet(text: string): boolean {
+  const [, address = '', bits = 1] =
+    /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  return Number(bits) <= ({4: 32, 6: 128}[isIP(address)] ?? 0);
+}
+
+const Subnets = v.pipe(
+  v.string(),
+  v.transform(list => list.split(',').map(subnet => subnet.trim())),
+  v.everyItem(isSubnet, 'must list addresses or ranges, like 10.0.0.0/8,::1'),
+);
+
 const Settings = v.object({
   PORT: v.optional(Port, '8080'),
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -32,6 +45,7 @@ const Settings = v.object({
       v.transform(url => url.replace(/\/+$/, '')),
     ),
   ),
+  TRUST_PROXY: v.optional(Subnets, '127.0.0.0/8,::1'),
   GUEST_SIGN_IN: v.optional(
     v.pipe(v.string(), v.parseBoolean(undefined, 'must be true or false')),
   ),

@@ -1,8 +1,10 @@
-import type {FastifyError} from 'fastify';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import plugin from 'fastify-plugin';
 import {ERROR_STATUS} from '../../common/schemas/errors';
 import {isUnavailable} from '../db/failures';
 import {Refusal} from './refusal';
+
+const OUTAGE_RETRY_S = 5;
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -19,14 +21,23 @@ function toRefusal(error: FastifyError): Refusal {
     : new Refusal('internal', 'Something went wrong on the server.');
 }
 
+export function sendError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const {code, message} = toRefusal(error);
+  // Never the whole error: a database's other fields can quote a row.
+  if (code === 'internal') request.log.error(error.stack);
+  if (code === 'unavailable') {
+    request.log.error(`The database is unavailable: ${error.message}`);
+    reply.header('retry-after', OUTAGE_RETRY_S);
+  }
+  reply.code(ERROR_STATUS[code]).send({code, message});
+}
+
 export const errorReplies = plugin(async app => {
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const {code, message} = toRefusal(error);
-    const status = ERROR_STATUS[code];
-    // The stack alone: a database error's other fields can quote a row.
-    if (status >= 500) request.log.error(error.stack);
-    return reply.code(status).send({code, message});
-  });
+  app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at this address.');
   });

@@ -1,10 +1,30 @@
+import {STATUS_CODES} from 'node:http';
 import swagger from '@fastify/swagger';
 import {toJsonSchema} from '@valibot/to-json-schema';
+import type {FastifySchema} from 'fastify';
 import plugin from 'fastify-plugin';
 import type {GenericSchema} from 'valibot';
-import {ErrorReply} from '../../common/schemas/errors';
+import manifest from '../../../package.json' with {type: 'json'};
+import {ERROR_STATUS, ErrorReply} from '../../common/schemas/errors';
+import {LiveEvent, LiveRequest} from '../../common/schemas/live';
 
-function describe(schema: unknown) {
+declare module 'fastify' {
+  interface FastifySchema {
+    /** The body is a multipart form with one file, in this field. */
+    fileField?: string;
+    /** The reply is a redirect. */
+    redirects?: boolean;
+  }
+}
+
+const NOTHING = {type: 'null'};
+const FILE = {type: 'string', format: 'binary'};
+
+const ERROR_CODES = Object.entries(ERROR_STATUS)
+  .map(([code, status]) => `${code} (${status})`)
+  .join(', ');
+
+function describe(schema: unknown): object {
   const {$schema, ...described} = toJsonSchema(schema as GenericSchema, {
     target: 'draft-2020-12',
     typeMode: 'input',
@@ -21,22 +41,65 @@ function describeEach(schemas: object) {
   );
 }
 
+function successOf(schema: FastifySchema, isSocket = false) {
+  if (schema.response) return describeEach(schema.response);
+  if (schema.produces) return {200: FILE};
+  if (isSocket) return {101: NOTHING};
+  return {[schema.redirects ? 303 : 204]: NOTHING};
+}
+
+function describeReplies(schema: FastifySchema, isSocket?: boolean) {
+  const successes = Object.entries(successOf(schema, isSocket)).map(
+    ([status, body]) => [status, {...body, description: STATUS_CODES[status]}],
+  );
+  const error = {$ref: '#/components/schemas/Error'};
+  return {
+    ...Object.fromEntries(successes),
+    default: {
+      description: 'An error',
+      content: {'application/json': {schema: error}},
+    },
+  };
+}
+
+function describeUpload(field: string) {
+  return {
+    consumes: ['multipart/form-data'],
+    body: {type: 'object', required: [field], properties: {[field]: FILE}},
+  };
+}
+
 export const openApi = plugin(async app => {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Community Search', version: '1'},
-      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+      info: {
+        title: 'Community Search',
+        version: manifest.version,
+        description:
+          'On the WebSocket at /live, each frame from the client is a LiveRequest, and each from the server is a JSON array of LiveEvent.',
+      },
+      components: {
+        securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}},
+        schemas: {
+          ...describeEach({LiveRequest, LiveEvent}),
+          Error: {
+            ...describe(ErrorReply),
+            description: `Codes: ${ERROR_CODES}.`,
+          },
+        },
+      },
       security: [{bearer: []}],
     },
-    transform: ({schema, url}) => {
-      const {body, params, querystring, response, ...rest} = schema ?? {};
+    transform: ({schema = {}, url, route}) => {
+      const {body, params, querystring, fileField} = schema;
       return {
         url,
         schema: {
-          ...rest,
+          ...schema,
           ...describeEach({body, params, querystring}),
-          response: describeEach({...(response ?? {}), default: ErrorReply}),
+          ...(fileField && describeUpload(fileField)),
+          response: describeReplies(schema, route.websocket),
         },
       };
     },

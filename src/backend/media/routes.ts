@@ -8,12 +8,13 @@ import type {Routes} from '../http/validation';
 import {encodePhoto} from './encode';
 import {readPhoto, savePhoto} from './photos';
 
+const PHOTO_FIELD = 'photo';
 const PhotoRef = v.object({photoRef: Id});
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   try {
     const file = await request.file();
-    if (file?.fieldname === 'photo') return await file.toBuffer();
+    if (file?.fieldname === PHOTO_FIELD) return await file.toBuffer();
   } catch (error) {
     if (
       error instanceof request.server.multipartErrors.RequestFileTooLargeError
@@ -26,7 +27,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   }
   throw new Refusal(
     'invalid_request',
-    'Send the file as multipart form data, in the field “photo”.',
+    `Send the file as multipart form data, in the field “${PHOTO_FIELD}”.`,
   );
 }
 
@@ -41,6 +42,7 @@ export const mediaRoutes: Routes = async app => {
     {
       schema: {
         summary: 'Upload a JPEG, PNG or WebP photo',
+        fileField: PHOTO_FIELD,
         response: {200: PhotoRef},
       },
     },
@@ -54,7 +56,7 @@ export const mediaRoutes: Routes = async app => {
 
   app.get(
     '/media/:photoRef',
-    {schema: {summary: 'A photo, as JPEG', params: PhotoRef}},
+    {schema: {summary: 'A photo', produces: ['image/jpeg'], params: PhotoRef}},
     async ({user, params}, reply) => {
       const jpeg = await readPhoto(db, params.photoRef, user.id);
       return reply
