@@ -1,5 +1,6 @@
 import {createClient} from './client';
 import {createSessionStore} from './contexts/session';
+import {forgetPhotos, waitingPhotos} from './photos/waiting';
 import {serverUrl} from './platform/links';
 import {deviceLocation} from './platform/location';
 import {storage} from './platform/storage';
@@ -9,6 +10,7 @@ import {tokenStore} from './platform/token';
 export const appSession = createSessionStore({
   storage,
   tokens: tokenStore,
+  forgetPhotos,
   openClient: (userId, onUnauthorized) =>
     createClient({
       serverUrl,
@@ -17,6 +19,7 @@ export const appSession = createSessionStore({
       getToken: () => tokenStore.read().catch(() => null),
       storage,
       location: deviceLocation,
+      photos: waitingPhotos,
       onUnauthorized,
     }),
 });

@@ -1,4 +1,5 @@
 import './platform/polyfills';
+import './appTracking';
 import {registerRootComponent} from 'expo';
 import {App} from './App';
 

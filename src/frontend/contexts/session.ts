@@ -27,12 +27,14 @@ export type SessionState = {
 type Options = {
   storage: KeyValueStore;
   tokens: typeof tokenStore;
+  forgetPhotos(userId: string): Promise<void>;
   openClient(userId: string, onUnauthorized: () => void): Client;
 };
 
 export function createSessionStore({
   storage,
   tokens,
+  forgetPhotos,
   openClient,
 }: Options): StoreApi<SessionState> {
   return createStore<SessionState>((set, get) => {
@@ -70,7 +72,9 @@ export function createSessionStore({
       async forgetAccount() {
         const {client, signOut} = get();
         await signOut();
-        if (client) removeAll(folderOf(storage, client.userId));
+        if (!client) return;
+        removeAll(folderOf(storage, client.userId));
+        await forgetPhotos(client.userId);
       },
     };
   });

@@ -2,6 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {NavigationContainer} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {ErrorState, LoadingState} from '../components/ScreenState';
+import {TrackingNotices} from '../components/TrackingNotices';
 import {useAccountQuery} from '../hooks/server/account';
 import {useAreaQuery} from '../hooks/server/area';
 import {useStayConnected} from '../hooks/useStayConnected';
@@ -36,6 +37,7 @@ export function SignedIn(): ReactNode {
         <Notifications>
           <Screens />
         </Notifications>
+        <TrackingNotices />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

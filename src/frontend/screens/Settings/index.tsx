@@ -7,6 +7,8 @@ import {SectionHeading} from '../../components/SectionHeading';
 import {defineMessages} from '../../messages';
 import {columnStyle, size, space} from '../../theme';
 import {AccountActions} from './AccountActions';
+import {BlockedUsers} from './BlockedUsers';
+import {HiddenClues} from './HiddenClues';
 import {NotifySettings} from './NotifySettings';
 import {ProfileForm} from './ProfileForm';
 
@@ -32,6 +34,8 @@ export function SettingsScreen(): ReactNode {
       <View style={styles.group}>
         <NotifySettings />
       </View>
+      <BlockedUsers />
+      <HiddenClues />
       <SectionHeading>{formatMessage(messages.account)}</SectionHeading>
       <View style={styles.group}>
         <AccountActions />
