@@ -13,13 +13,17 @@ function isPartOfEnding({kind, code}: Refusal): boolean {
 
 /** Everything that a client has to tell its user. */
 export function onClientMessage(
-  {socket, queue, recorder}: Client,
+  {socket, queue, recorder, userId}: Client,
   tell: (message: PushMessage) => void,
 ): () => void {
   const stops = [
     listenTo(socket.events, {
       notify: event => tell(notifyMessage(event)),
-      resolved: event => tell(newsMessage(event.status, event)),
+      resolved(event) {
+        const isOwnAct =
+          event.creatorId === userId && event.status !== 'removed';
+        if (!isOwnAct) tell(newsMessage(event.status, event));
+      },
     }),
     listenTo(recorder.events, {
       zoneChanged: search => tell(newsMessage('zoneChanged', search)),

@@ -71,6 +71,20 @@ test('a search hidden by reports cannot be read as found', async ({
   expect(shown[0].body).not.toMatch(/found|over|thank/i);
 });
 
+test('the creator is not notified of their own act', async ({
+  newPhone,
+  creator,
+  alert,
+}) => {
+  const phone = await newPhone({user: creator});
+  const {received} = openGateway(phone);
+  await phone.join(alert);
+  await connect(phone);
+  await creator.patch(`/alerts/${alert.id}`, {status: 'found'});
+  await expect.poll(() => phone.isGpsOn).toBe(false);
+  expect(received).toEqual([]);
+});
+
 test('a searcher is told when the zone changes, and when the alert is deleted', async ({
   phone,
   creator,
