@@ -29,7 +29,7 @@ assert.match(execFileSync(command, ['--help'], {encoding: 'utf8'}), /DATA_DIR/);
 
 const server = spawn(command, [], {
   cwd: folder,
-  env: {PATH: process.env.PATH, PORT: '0'},
+  env: {PATH: process.env.PATH, PORT: '0', NODE_ENV: 'production'},
   stdio: ['ignore', 'pipe', 'inherit'],
 });
 try {
