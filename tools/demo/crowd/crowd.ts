@@ -12,7 +12,7 @@ const ALERT = {
   description:
     'A simulated search. She slipped out of the back door, and is shy: look under cars and porches, and do not chase her.',
   ...TILES_CENTRE,
-  radiusM: 750,
+  radiusM: 650,
 } as const;
 
 /** The last two come after the demo has opened. */
@@ -51,7 +51,7 @@ export function crowdSearch(
   const scripts = Array.from({length: searchers}, (_, index) => {
     const chance = luck.fork();
     // Word spreads: the first to come live near the pin, and more come as the hour goes on.
-    const reach = ((index + 1) / searchers) ** 2;
+    const reach = ((index + 1) / searchers) ** 1.3;
     const start = chance.pick(
       spots.slice(0, Math.ceil(spots.length * reach)),
       appeal,

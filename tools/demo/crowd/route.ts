@@ -7,7 +7,7 @@ const HORIZON = 220;
 
 /** People favour streets over paths and drives, which is how gaps come about. */
 export function appeal({roadClass}: Spot): number {
-  return ['path', 'track', 'service'].includes(roadClass) ? 0.08 : 1;
+  return ['path', 'track', 'service'].includes(roadClass) ? 0.15 : 1;
 }
 
 /** An endless walk from `start`, a few blocks at a time, to places that this person has not tried. */

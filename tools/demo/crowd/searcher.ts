@@ -5,7 +5,7 @@ import type {Chance} from './chance';
 import {createReceiver, READING_EVERY_MS} from './receiver';
 import {follow, roam} from './route';
 
-const METRES_PER_SECOND = [0.7, 1.3] as const;
+const METRES_PER_SECOND = [0.8, 1.4] as const;
 const OUTING_MS = [20 * MINUTE_MS, 90 * MINUTE_MS] as const;
 const REST_MS = [5 * MINUTE_MS, 15 * MINUTE_MS] as const;
 const PAUSE = {
