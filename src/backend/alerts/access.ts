@@ -1,9 +1,12 @@
 import {sql, type Expression, type SqlBool} from 'kysely';
 import {ENDED_GRACE_MS} from '../../common/limits';
+import {DAY_MS} from '../../common/time';
 import {searchNotFound} from '../db/locks';
 import type {AlertRow, Db} from '../db/tables';
 import {Refusal} from '../http/refusal';
 import {readViewer, type Viewer} from './viewer';
+
+const MAX_BACKDATING_MS = 30 * DAY_MS;
 
 export type OpenSearch = {alert: AlertRow; viewer: Viewer};
 
@@ -63,6 +66,17 @@ export function requireCreator(alert: AlertRow, userId: string): void {
 
 export function searchEnded(): Refusal {
   return new Refusal('search_ended', 'This search has ended.');
+}
+
+/** A Join or a clue keeps its own time, however late it arrives, unless that time is absurd. */
+export function recordedAt(
+  alert: AlertRow,
+  at: string | undefined,
+  now: number,
+): number {
+  if (!at) return now;
+  const earliest = alert.createdAt - MAX_BACKDATING_MS;
+  return Math.max(earliest, Math.min(Date.parse(at), now));
 }
 
 /** Whether the search still stores something that was recorded at `at`. */

@@ -2,6 +2,7 @@ import type {LiveEventOf} from '../../common/schemas/live';
 import {lockAlert} from '../db/locks';
 import type {Tx} from '../db/store';
 import type {AlertRow} from '../db/tables';
+import {erasePhotosOf} from '../media/photos';
 import {leaveNotice, withdrawNotices} from '../notifications/notices';
 
 type Ending = LiveEventOf<'resolved'>['status'];
@@ -46,6 +47,7 @@ export async function endSearch(
   if (alert.status === ending) return;
   await announce(tx, alert, ending);
   if (ending === 'deleted') {
+    await erasePhotosOf(tx, alertId);
     await db.deleteFrom('alerts').where('id', '=', alertId).execute();
     return;
   }

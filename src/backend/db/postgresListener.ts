@@ -3,6 +3,8 @@ import {SECOND_MS} from '../../common/time';
 import type {Signal} from '../live/signals';
 
 export const SIGNAL_CHANNEL = 'signals';
+/** As it appears in `pg_stat_activity`. */
+export const LISTENER_NAME = 'community-search signals';
 
 const RETRY_MS = SECOND_MS;
 const PROBE_MS = 10 * SECOND_MS;
@@ -17,7 +19,11 @@ export async function listen(
   let isStopped = false;
 
   async function connect() {
-    const own = new pg.Client({...settings, query_timeout: PROBE_MS});
+    const own = new pg.Client({
+      ...settings,
+      application_name: LISTENER_NAME,
+      query_timeout: PROBE_MS,
+    });
     client = own;
     const drop = () => void own.end();
     own.on('error', drop);
@@ -30,14 +36,15 @@ export async function listen(
       throw error;
     }
     // A connection that only listens would never notice a silent failure.
-    const probe = setInterval(() => own.query('').catch(drop), PROBE_MS);
-    own.once('end', () => {
-      clearInterval(probe);
-      retry();
-    });
+    const probeLater = () => {
+      timer = setTimeout(() => own.query('').then(probeLater, drop), PROBE_MS);
+    };
+    probeLater();
+    own.once('end', retry);
   }
 
   function retry() {
+    clearTimeout(timer);
     if (isStopped) return;
     timer = setTimeout(
       () => connect().then(() => hear({type: 'missed'}), retry),

@@ -108,7 +108,13 @@ export type Tables = {
     reportCount: Generated<number>;
     removed: Generated<number>;
   };
-  reports: NewReport & {id: string; reporterId: string; createdAt: number};
+  reports: NewReport & {
+    id: string;
+    reporterId: string;
+    createdAt: number;
+    /** The operator has restored its target, so it no longer counts. */
+    dismissed: Generated<number>;
+  };
   blocks: {blockerId: string; blockedId: string; createdAt: number};
   /** Outlives its block, so that blocking again costs nothing more. */
   penalties: {blockerId: string; blockedId: string};

@@ -1,42 +1,35 @@
 import {nanoid} from 'nanoid';
 import type {Join} from '../../common/schemas/tracking';
-import {DAY_MS, SECOND_MS} from '../../common/time';
-import {acceptsRecord, openSearch, searchEnded} from '../alerts/access';
+import {SECOND_MS} from '../../common/time';
+import {
+  acceptsRecord,
+  openSearch,
+  recordedAt,
+  searchEnded,
+} from '../alerts/access';
 import {endingNotice} from '../alerts/ending';
 import {lockAlert, lockUser} from '../db/locks';
 import type {Tx} from '../db/store';
-import type {AlertRow, ParticipationRow} from '../db/tables';
+import type {ParticipationRow} from '../db/tables';
 import {Refusal} from '../http/refusal';
 import {leaveNotice} from '../notifications/notices';
 import {leave} from './leave';
 import {findParticipation, judge, selectOwn} from './participations';
 
-/** A Join keeps its own time, however late it arrives, unless that time is absurd. */
-const MAX_BACKDATING_MS = 30 * DAY_MS;
 /** Joins this close in time are taken in order of arrival, since clocks differ. */
 const CLOCK_SLACK_MS = 30 * SECOND_MS;
 
-function joinTime(alert: AlertRow, at: string | undefined, now: number) {
-  if (!at) return now;
-  const earliest = alert.createdAt - MAX_BACKDATING_MS;
-  return Math.max(earliest, Math.min(Date.parse(at), now));
-}
-
-/**
- * A person is in one search at a time, so this leaves the one they are in. But
- * a Join that was overtaken by a later one gives way: this gives when it ends.
- */
-async function makeRoom(tx: Tx, userId: string, joinedAt: number) {
+/** Locks the search, and the one that the user is in, in an order that cannot deadlock. */
+async function lockBoth(tx: Tx, alertId: string, userId: string) {
   const current = await tx.db
     .selectFrom('participations')
     .select(['id', 'alertId', 'joinedAt'])
     .where('userId', '=', userId)
     .where('leftAt', 'is', null)
     .executeTakeFirst();
-  if (!current) return null;
-  if (current.joinedAt > joinedAt + CLOCK_SLACK_MS) return current.joinedAt;
-  await leave(tx, current, joinedAt);
-  return null;
+  if (current && current.alertId < alertId)
+    await lockAlert(tx, current.alertId);
+  return {current, alert: await lockAlert(tx, alertId)};
 }
 
 export async function joinSearch(
@@ -47,7 +40,7 @@ export async function joinSearch(
 ): Promise<ParticipationRow> {
   const {db, now} = tx;
   await lockUser(tx, userId);
-  const alert = await lockAlert(tx, alertId);
+  const {alert, current} = await lockBoth(tx, alertId, userId);
   const earlier = await selectOwn(db, alertId, userId).execute();
   const repeat = id
     ? await findParticipation(db, id)
@@ -55,7 +48,7 @@ export async function joinSearch(
   if (repeat?.userId === userId && repeat.alertId === alertId) return repeat;
   if (repeat) throw new Refusal('id_taken', 'That id is already in use.');
 
-  const joinedAt = joinTime(alert, at, now);
+  const joinedAt = recordedAt(alert, at, now);
   const isAccepted = acceptsRecord(alert, joinedAt, now);
   // What someone walked offline is kept even if reports have hidden the search since.
   if (!isAccepted || alert.status !== 'removed') {
@@ -67,13 +60,17 @@ export async function joinSearch(
     await leaveNotice(tx, [userId], endingNotice(alert, alert.status));
   }
 
+  // One search at a time: this Join ends the current one, unless that came after it.
+  const isOvertaken = current && current.joinedAt > joinedAt + CLOCK_SLACK_MS;
+  if (current && !isOvertaken) await leave(tx, current, joinedAt);
+
   const facts = {
     id: id ?? nanoid(),
     alertId,
     userId,
     slot: alert.slotCount,
     joinedAt,
-    leftAt: await makeRoom(tx, userId, joinedAt),
+    leftAt: isOvertaken ? current.joinedAt : null,
     lastLat: null,
     lastLon: null,
     lastFixAt: joinedAt,

@@ -125,6 +125,7 @@ const statements = (blob: string) => `
     "targetType" text not null,
     "targetId" text not null,
     reason text not null,
+    dismissed ${counter},
     "createdAt" bigint not null,
     unique ("reporterId", "targetType", "targetId")
   );
