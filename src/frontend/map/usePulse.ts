@@ -24,17 +24,18 @@ export function usePulse(
     return () => clearTimeout(timer);
   }, [beats, isSwelling]);
 
+  const phase = !beats ? 'held' : isSwelling ? 'swelling' : 'resting';
   return useMemo(
     () =>
       overlays.map(overlay =>
-        beats && hasPulse(overlay)
+        hasPulse(overlay)
           ? {
               ...overlay,
-              layers: overlay.layers.map(layer => atBeat(layer, isSwelling)),
+              layers: overlay.layers.map(layer => inPhase(layer, phase)),
             }
           : overlay,
       ),
-    [overlays, beats, isSwelling],
+    [overlays, phase],
   );
 }
 
@@ -42,19 +43,22 @@ function hasPulse({layers}: Overlay): boolean {
   return layers.some(layer => layer.pulseRadius !== undefined);
 }
 
-function atBeat(layer: Layer, isSwelling: boolean): Layer {
+function inPhase(layer: Layer, phase: 'held' | 'swelling' | 'resting'): Layer {
   if (layer.type !== 'circle' || layer.pulseRadius === undefined) return layer;
-  const transition = {duration: isSwelling ? SWELL_MS : 0, delay: 0};
+  const transition = {duration: phase === 'swelling' ? SWELL_MS : 0, delay: 0};
+  const paint = {
+    resting: {},
+    swelling: {'circle-radius': layer.pulseRadius, 'circle-opacity': 0},
+    // A halo, so that with no motion the colour is still not the only sign.
+    held: {'circle-radius': layer.pulseRadius * 0.75, 'circle-opacity': 0.22},
+  }[phase];
   return {
     ...layer,
     paint: {
       'circle-radius-transition': transition,
       'circle-opacity-transition': transition,
       ...layer.paint,
-      ...(isSwelling && {
-        'circle-radius': layer.pulseRadius,
-        'circle-opacity': 0,
-      }),
+      ...paint,
     },
   };
 }

@@ -7,7 +7,7 @@ import {feature, fixedData, pointAt, ringAround} from './shapes';
 const LAYERS: Layer[] = [
   {
     name: 'area',
-    level: 'zone',
+    level: 'ground',
     type: 'fill',
     filter: ['!', ['has', 'icon']],
     paint: {'fill-color': MAP_COLORS.gap, 'fill-opacity': 0.4},
@@ -26,7 +26,7 @@ const LAYERS: Layer[] = [
   ICON_LAYER,
 ];
 
-/** Numbered from 1, in the order given. */
+/** Numbered from 1, in the order given. Add it before the scene, so that new ground paints over it. */
 export function gapsOverlay(gaps: readonly Zone[]): Overlay {
   const features = gaps.flatMap((gap, index) => [
     feature({type: 'Polygon', coordinates: [ringAround(gap)]}),

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import type {LatLon} from '../../../common/geo';
 import type {Clue} from '../../../common/schemas/clue';
+import {clueKindNames} from '../../components/clueKinds';
 import {formatAge} from '../../format';
 import {defineMessages} from '../../messages';
 import {Row} from './Row';
@@ -9,11 +10,7 @@ import {MapIcon} from './symbols';
 import {describeFromPin} from './wording';
 
 const messages = defineMessages({
-  title: {
-    id: 'map.clue',
-    defaultMessage:
-      '{kind, select, sighting {Sighting} found {Found} comment {Comment} other {Clue}}, from {name}',
-  },
+  title: {id: 'map.clue', defaultMessage: '{kind}, from {name}'},
 });
 
 type Props = {clue: Clue; pin: LatLon; now: number; onPress(): void};
@@ -25,7 +22,7 @@ export function ClueRow({clue, pin, now, onPress}: Props): ReactNode {
     <Row
       symbol={<MapIcon name={clue.kind} />}
       title={intl.formatMessage(messages.title, {
-        kind: clue.kind,
+        kind: intl.formatMessage(clueKindNames[clue.kind]),
         name: clue.authorName,
       })}
       detail={`${describeFromPin(intl, pin, clue)} · ${age}`}

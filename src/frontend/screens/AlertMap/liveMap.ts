@@ -48,9 +48,11 @@ export function useIsCounted(): boolean {
 
 const NO_GAPS: readonly Gap[] = [];
 
-/** Largest first. None once the search has found what it was for. */
+/** Largest first. None before the first steps, when all is one gap, and none once found. */
 export function useGaps(): readonly Gap[] {
-  const gaps = useSummary(summary => summary.gaps);
+  const gaps = useSummary(summary =>
+    summary.walkedFraction > 0 ? summary.gaps : NO_GAPS,
+  );
   const isFound = useAlert().status === 'found';
   return useIsCounted() && !isFound ? gaps : NO_GAPS;
 }

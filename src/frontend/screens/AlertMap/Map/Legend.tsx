@@ -22,7 +22,10 @@ const messages = defineMessages({
     defaultMessage:
       'Walked: a strip {swathM} m wide. Things can still be missed there.',
   },
-  gap: {id: 'legend.gap', defaultMessage: 'A large gap that nobody has walked'},
+  gap: {
+    id: 'legend.gap',
+    defaultMessage: 'Not walked yet. It may be water, private land or unsafe.',
+  },
   active: {id: 'legend.active', defaultMessage: 'A searcher, walking'},
   idle: {
     id: 'legend.idle',

@@ -60,7 +60,7 @@ export function MapButtons(): ReactNode {
       )}
       <IconButton
         floating
-        icon="map-legend"
+        icon="information-outline"
         label={formatMessage(messages.legend)}
         onPress={() => setSheet('legend')}
       />

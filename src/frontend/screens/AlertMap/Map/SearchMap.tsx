@@ -51,7 +51,7 @@ export function SearchMap({insets}: {insets: Insets}): ReactNode {
   const cluePins = useMemo(() => cluesOverlay(clues), [clues]);
   const device = useMemo(() => deviceOverlay(unmarkedPlace), [unmarkedPlace]);
   const overlays = useMemo(
-    () => [...drawn, circle, device, pin, cluePins, gapMarks],
+    () => [gapMarks, ...drawn, circle, device, pin, cluePins],
     [drawn, circle, device, pin, cluePins, gapMarks],
   );
 

@@ -18,18 +18,17 @@ const messages = defineMessages({
   creator: {id: 'about.creator', defaultMessage: 'Raised by {name}'},
 });
 
-export function About(): ReactNode {
+export function Description(): ReactNode {
   const {formatMessage} = useIntl();
-  const {title, description, photoRef, creatorName, contact} = useAlert();
+  const {description} = useAlert();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const isFolded = !isUnfolded && description.length > FOLD.characters;
+  if (!description) return null;
   return (
-    <View style={styles.about}>
-      {description ? (
-        <Text numberOfLines={isFolded ? FOLD.lines : undefined}>
-          {description}
-        </Text>
-      ) : null}
+    <View>
+      <Text numberOfLines={isFolded ? FOLD.lines : undefined}>
+        {description}
+      </Text>
       {isFolded && (
         <Button
           variant="text"
@@ -37,6 +36,15 @@ export function About(): ReactNode {
           onPress={() => setIsUnfolded(true)}
         />
       )}
+    </View>
+  );
+}
+
+export function PhotoAndContact(): ReactNode {
+  const {formatMessage} = useIntl();
+  const {title, photoRef, creatorName, contact} = useAlert();
+  return (
+    <View style={styles.stack}>
       {photoRef && (
         <Photo
           source={{photoRef}}
@@ -51,4 +59,4 @@ export function About(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({about: {gap: space.small}});
+const styles = StyleSheet.create({stack: {gap: space.small}});

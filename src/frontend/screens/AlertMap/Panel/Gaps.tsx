@@ -9,8 +9,7 @@ const messages = defineMessages({
   title: {id: 'gaps.title', defaultMessage: 'Not walked yet'},
   caution: {
     id: 'gaps.caution',
-    defaultMessage:
-      'The largest gaps. They may be water, private land or unsafe.',
+    defaultMessage: 'These may be water, private land or unsafe.',
   },
 });
 

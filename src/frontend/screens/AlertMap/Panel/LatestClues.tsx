@@ -20,9 +20,7 @@ export function LatestClues(): ReactNode {
   const navigation = useNavigation();
   const alert = useAlert();
   const now = useNow();
-  const latest = [...useVisibleClues(alert.id)]
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-    .slice(0, SHOWN);
+  const latest = useVisibleClues(alert.id).slice(0, SHOWN);
   if (latest.length === 0) return null;
   return (
     <Section title={formatMessage(messages.title)}>

@@ -3,7 +3,13 @@ import {useIntl} from 'react-intl';
 import {distanceM} from '../../../../common/geo';
 import {Icon} from '../../../components/Icon';
 import {defineMessages} from '../../../messages';
-import {useAlert, useGaps, useIsCounted, useLiveMap} from '../liveMap';
+import {
+  useAlert,
+  useGaps,
+  useIsCounted,
+  useLiveMap,
+  useSummary,
+} from '../liveMap';
 import {Row} from '../Row';
 import {GapIcon} from '../symbols';
 import {useOwnPlace} from '../useOwnPlace';
@@ -18,6 +24,10 @@ const messages = defineMessages({
   fromYou: {id: 'gap.fromYou', defaultMessage: '{way} of you'},
   inside: {id: 'gap.inside', defaultMessage: 'You are in it'},
   pending: {id: 'gap.pending', defaultMessage: 'Looking for gaps'},
+  unwalked: {
+    id: 'gap.unwalked',
+    defaultMessage: 'Nothing is walked yet. Start near the pin.',
+  },
   none: {id: 'gap.noneLeft', defaultMessage: 'No large gap is left'},
 });
 
@@ -28,16 +38,18 @@ export function NextGap(): ReactNode {
   const pin = useAlert();
   const gaps = useGaps();
   const isCounted = useIsCounted();
+  const isUnwalked = useSummary(({walkedFraction}) => walkedFraction === 0);
   const here = useOwnPlace();
 
   const toEdge = (gap: (typeof gaps)[number]) =>
     here ? distanceM(here, gap) - gap.radiusM : 0;
   const [gap] = [...gaps].sort((a, b) => toEdge(a) - toEdge(b));
   if (!gap) {
+    const settled = isUnwalked ? messages.unwalked : messages.none;
     return (
       <Row
         symbol={<Icon name="map-search-outline" color="secondary" />}
-        title={intl.formatMessage(isCounted ? messages.none : messages.pending)}
+        title={intl.formatMessage(isCounted ? settled : messages.pending)}
       />
     );
   }

@@ -10,25 +10,18 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {useIntl} from 'react-intl';
-import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {defineMessages} from '../../../messages';
 import {listenTo} from '../../../sync/listenTo';
-import {colors, floatingStyle, pressedStyle, space} from '../../../theme';
+import {colors, floatingStyle, space} from '../../../theme';
 import {useLiveMap} from '../liveMap';
 import {HEADER_HEIGHT} from '../Map/Header';
 import {Actions} from './Actions';
 import {Details} from './Details';
 import {SearcherList} from './SearcherList';
+import {HANDLE_HEIGHT, SheetHandle} from './SheetHandle';
 import {Summary} from './Summary';
 
-const messages = defineMessages({
-  open: {id: 'panel.open', defaultMessage: 'Show details'},
-  close: {id: 'panel.close', defaultMessage: 'Show the map'},
-});
-
-const HANDLE_HEIGHT = 22;
 /** With very large text the summary outgrows this share of the screen, and is dragged up to be read. */
 const MOST_AT_REST = 0.6;
 
@@ -38,7 +31,6 @@ export function PhoneSheet({
 }: {
   onRestingHeight(height: number): void;
 }): ReactNode {
-  const {formatMessage} = useIntl();
   const {events} = useLiveMap();
   const safeArea = useSafeAreaInsets();
   const {height} = useWindowDimensions();
@@ -62,16 +54,12 @@ export function PhoneSheet({
 
   const Handle = useCallback(
     () => (
-      <Pressable
-        role="button"
-        aria-label={formatMessage(isOpen ? messages.close : messages.open)}
+      <SheetHandle
+        isOpen={isOpen}
         onPress={() => sheet.current?.snapToIndex(isOpen ? 0 : 1)}
-        hitSlop={space.medium}
-        style={({pressed}) => [styles.handle, pressed && pressedStyle]}>
-        <View style={styles.grip} />
-      </Pressable>
+      />
     ),
-    [formatMessage, isOpen],
+    [isOpen],
   );
 
   return (
@@ -99,10 +87,10 @@ export function PhoneSheet({
             layout.height > 0 && setSummaryHeight(layout.height)
           }
           style={{paddingBottom: safeArea.bottom + space.medium}}>
-          <Summary isBrief />
+          <Summary isOnPhone />
           <Actions />
         </View>
-        <Details isUnderBrief />
+        <Details isOnPhone />
       </SearcherList>
     </BottomSheet>
   );
@@ -110,15 +98,4 @@ export function PhoneSheet({
 
 const styles = StyleSheet.create({
   background: {...floatingStyle, borderRadius: 20},
-  handle: {
-    height: HANDLE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  grip: {
-    width: 36,
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.outline,
-  },
 });

@@ -9,20 +9,20 @@ import {Outcome} from './Outcome';
 import {Progress} from './Progress';
 import {Title} from './Title';
 
-/** `isBrief` is for the phone's sheet, where each line is taken from the map. */
-export function Summary({isBrief = false}: {isBrief?: boolean}): ReactNode {
+/** On a phone each line is taken from the map, so a searcher's status replaces the title. */
+export function Summary({isOnPhone = false}: {isOnPhone?: boolean}): ReactNode {
   const {alertId} = useLiveMap();
   const isOpen = useAlert().status === 'open';
   const isRecording = useIsRecording(alertId);
   return (
     <>
       <View style={styles.summary}>
-        {!(isBrief && isRecording) && <Title />}
+        {!(isOnPhone && isRecording) && <Title />}
         {!isOpen && <Outcome />}
         <RecordingStatus alertId={alertId} />
         <Progress />
       </View>
-      {isOpen && (isBrief || isRecording) && <NextGap />}
+      {isOpen && (isOnPhone || isRecording) && <NextGap />}
       <UnsentCluesBanner alertId={alertId} />
     </>
   );
