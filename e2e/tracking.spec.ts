@@ -153,7 +153,10 @@ test.describe('obstacles', () => {
   test('a refusal at the prompt joins nothing, and allowing it later is noticed', async ({
     startSearch,
   }) => {
-    const {page, participations} = await startSearch({place: undefined});
+    const {page, participations} = await startSearch({
+      place: undefined,
+      prepare: page => page.context().clearPermissions(),
+    });
     await button(page, 'Join Search').click();
     await expect(page.getByText('will see your name')).toBeVisible();
     await button(page, 'Start my trail here').click();
@@ -225,11 +228,12 @@ test.describe('obstacles', () => {
 
 test('keeping the start private: no request carries a fix within 150 m of it', async ({
   startSearch,
+  server,
 }) => {
   const {page, walker} = await startSearch();
   const sent = [];
   page.on('request', request => {
-    if (request.url().endsWith('/track'))
+    if (request.url() === `${server.url}/track`)
       sent.push(...request.postDataJSON().points);
   });
   await walker.join('Keep 150 m around here private');

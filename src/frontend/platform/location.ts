@@ -79,23 +79,28 @@ export const openLocationSettings:
     ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
     : Linking.openSettings();
 
-/** Never prompts. Null without permission, or if no position comes in time. */
-export async function getCurrentPlace(): Promise<LatLon | null> {
+/** Never prompts. Null without permission, or if no position that accurate comes in time. */
+export async function getCurrentPlace(
+  maxErrorM = Infinity,
+): Promise<LatLon | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
-    const position =
-      (await Location.getLastKnownPositionAsync({maxAge: PLACE_MAX_AGE_MS})) ??
-      (await Promise.race([
-        Location.getCurrentPositionAsync({
-          accuracy: Location.Accuracy.High,
-          mayShowUserSettingsDialog: false,
-        }),
-        new Promise<null>(resolve => {
-          timer = setTimeout(() => resolve(null), PLACE_TIMEOUT_MS);
-        }),
-      ]));
-    return position && toPlace(position);
+    const known = await Location.getLastKnownPositionAsync({
+      maxAge: PLACE_MAX_AGE_MS,
+    });
+    const place = known && toPlace(known, maxErrorM);
+    if (place) return place;
+    const position = await Promise.race([
+      Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: false,
+      }),
+      new Promise<null>(resolve => {
+        timer = setTimeout(() => resolve(null), PLACE_TIMEOUT_MS);
+      }),
+    ]);
+    return position && toPlace(position, maxErrorM);
   } catch {
     return null;
   } finally {
@@ -103,7 +108,9 @@ export async function getCurrentPlace(): Promise<LatLon | null> {
   }
 }
 
-export async function askForCurrentPlace(): Promise<LatLon | null> {
+export async function askForCurrentPlace(
+  maxErrorM = Infinity,
+): Promise<LatLon | null> {
   await askForLocationAccess();
-  return getCurrentPlace();
+  return getCurrentPlace(maxErrorM);
 }

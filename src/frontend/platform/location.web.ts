@@ -110,15 +110,19 @@ export async function askForLocationAccess(): Promise<LocationAccess> {
 /** A page cannot open the browser's settings. */
 export const openLocationSettings = null;
 
-/** Never prompts. Null without permission, or if no position comes in time. */
-export async function getCurrentPlace(): Promise<LatLon | null> {
+/** Never prompts. Null without permission, or if no position that accurate comes in time. */
+export async function getCurrentPlace(
+  maxErrorM = Infinity,
+): Promise<LatLon | null> {
   if ((await checkPermission()) !== 'ready') return null;
   const found = await position({...FRESH, maximumAge: MINUTE_MS});
   isUnavailable = 'code' in found && found.code === found.POSITION_UNAVAILABLE;
-  return 'coords' in found ? toPlace(found) : null;
+  return 'coords' in found ? toPlace(found, maxErrorM) : null;
 }
 
-export async function askForCurrentPlace(): Promise<LatLon | null> {
+export async function askForCurrentPlace(
+  maxErrorM = Infinity,
+): Promise<LatLon | null> {
   await askForLocationAccess();
-  return getCurrentPlace();
+  return getCurrentPlace(maxErrorM);
 }

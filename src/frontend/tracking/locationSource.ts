@@ -28,14 +28,17 @@ type Position = {
   timestamp: number;
 };
 
-export function toPlace({coords}: Position): LatLon {
-  return {lat: coords.latitude, lon: coords.longitude};
+/** Null if the position may be more than `maxErrorM` out. */
+export function toPlace(position: Position, maxErrorM: number): LatLon | null {
+  const {lat, lon, accuracyM} = toReading(position);
+  return (accuracyM ?? Infinity) <= maxErrorM ? {lat, lon} : null;
 }
 
 /** Browsers and expo-location give positions the same shape. */
 export function toReading(position: Position): Reading {
   return {
-    ...toPlace(position),
+    lat: position.coords.latitude,
+    lon: position.coords.longitude,
     accuracyM: position.coords.accuracy,
     // iOS reports fractions of a millisecond, which the server would not keep.
     at: Math.round(position.timestamp),

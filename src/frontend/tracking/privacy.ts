@@ -16,7 +16,7 @@ export const PRIVATE_RADIUS_M = 150;
 const SETTLING_MS = 30 * SECOND_MS;
 
 /** Indoors, a Wi-Fi position this rough may be all that is ever known of the start. */
-const ROUGHEST_START_M = 100;
+export const ROUGHEST_START_M = 100;
 
 export const Circle = v.object({
   lat: v.number(),

@@ -11,7 +11,11 @@ import {requestLocationAccess} from '../../../hooks/useLocationAccess';
 import {useRecording} from '../../../hooks/useRecording';
 import {defineMessages} from '../../../messages';
 import {getCurrentPlace} from '../../../platform/location';
-import {isPrivacyAChoice, PRIVATE_RADIUS_M} from '../../../tracking/privacy';
+import {
+  isPrivacyAChoice,
+  PRIVATE_RADIUS_M,
+  ROUGHEST_START_M,
+} from '../../../tracking/privacy';
 
 const messages = defineMessages({
   title: {id: 'join.title', defaultMessage: 'Join this search?'},
@@ -51,7 +55,7 @@ const messages = defineMessages({
 /** Null until it is known, which joining never waits for. */
 function useStartPlace(): LatLon | null {
   const [place, setPlace] = useState<LatLon | null>(null);
-  useEffect(() => void getCurrentPlace().then(setPlace), []);
+  useEffect(() => void getCurrentPlace(ROUGHEST_START_M).then(setPlace), []);
   return place;
 }
 
