@@ -23,7 +23,7 @@ function describe({endsAt, outsideCount}: Replay): string {
   const minutes = Math.max(1, Math.ceil((endsAt - Date.now()) / MINUTE_MS));
   const outside =
     outsideCount > 0
-      ? `; ${outsideCount} points lie beyond the zone and are not shown`
+      ? `; points beyond the zone, not shown: ${outsideCount}`
       : '';
   return `ends within ${minutes} min${outside}`;
 }

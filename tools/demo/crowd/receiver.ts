@@ -47,14 +47,11 @@ export function createReceiver(chance: Chance): Receiver {
     const bearing = chance.within([0, 2 * Math.PI]);
     // Phones state the radius that holds about two fixes in three.
     const deviationM = accuracyM / 1.5;
-    return {
-      ...offsetBy(
-        place,
-        error.east * deviationM + Math.sin(bearing) * spikeM,
-        error.north * deviationM + Math.cos(bearing) * spikeM,
-      ),
-      accuracyM,
-      at,
-    };
+    const {lat, lon} = offsetBy(
+      place,
+      error.east * deviationM + Math.sin(bearing) * spikeM,
+      error.north * deviationM + Math.cos(bearing) * spikeM,
+    );
+    return {lat, lon, accuracyM, at};
   };
 }
