@@ -43,8 +43,9 @@ export const exportRoutes: Routes = async app => {
       `/alerts/:id/export.${format}`,
       {
         schema: {
-          summary: `The search as a file (${EXPORT_TYPES[format]}), for its creator`,
+          summary: 'The search as a file, for its creator',
           params: IdParams,
+          produces: [EXPORT_TYPES[format]],
         },
       },
       async ({user, params}, reply) => {

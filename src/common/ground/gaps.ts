@@ -72,8 +72,10 @@ export function findGap(grid: Grid, others: readonly Circle[]): Circle | null {
   return best;
 }
 
-export function isStillUnwalked(grid: Grid, {x, y, radius}: Circle): boolean {
-  return grid.blocks.clearance(x, y, radius + 1) >= radius;
+/** The circle itself while it is unwalked; otherwise what is left of it around its centre. */
+export function shrinkToUnwalked(grid: Grid, circle: Circle): Circle {
+  const radius = grid.blocks.clearance(circle.x, circle.y, circle.radius + 1);
+  return radius < circle.radius ? {...circle, radius} : circle;
 }
 
 export function toGap(grid: Grid, {x, y, radius}: Circle): Gap {

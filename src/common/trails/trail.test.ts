@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {distanceM} from '../geo';
 import {fixAt, PIN, walkEast} from '../testing/walks';
 import {Link, traceFixes} from '../tracking/trace';
+import {indexAt} from './bisect';
 import {
   createTrail,
   patchTrail,
@@ -23,6 +24,16 @@ const anyPoints = fc
   .map(steps =>
     steps.map(({east, north, link}, i) => ({...fixAt(east, north, i), link})),
   );
+
+test('a time is found where a scan would find it', () => {
+  const anyTimes = fc.array(fc.nat(60), {maxLength: 100, size: 'max'});
+  fc.assert(
+    fc.property(anyTimes, fc.nat(61), (times, at) => {
+      const items = times.sort((a, b) => a - b).map(time => ({at: time}));
+      expect(indexAt(items, at)).toBe(times.filter(time => time < at).length);
+    }),
+  );
+});
 
 test('a dense walk keeps a point per 5 m, and its last', () => {
   const fixes = Array.from({length: 104}, (_, i) => fixAt(i * 1.01, 0, i));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {DAY_MS} from '../time';
-import {PIN, START} from '../testing/walks';
+import {fixAt, PIN, START} from '../testing/walks';
 import {mergePatches, packPatches, unpackPatches} from './patches';
 
 const origin = {...PIN, at: START};
@@ -32,6 +32,16 @@ test('packing keeps links exactly, places to 0.00001° and times to 1 s', () => 
       );
     }),
   );
+});
+
+test('a live upload of two points, two hours in, takes under 20 characters', () => {
+  const points = [fixAt(400, -300, 7200), fixAt(408, -294, 7208)].map(fix => ({
+    ...fix,
+    link: 0,
+  }));
+  expect(
+    packPatches([{slot: 40, from: 500, points}], origin).length,
+  ).toBeLessThan(20);
 });
 
 test('truncated text is refused', () => {

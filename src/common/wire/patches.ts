@@ -16,6 +16,8 @@ export type Origin = LatLon & {at: number};
 /** About a metre. Links are judged on the exact fixes, before this rounding. */
 const UNITS_PER_DEGREE = 1e5;
 const LINK_KINDS = 4;
+/** Fixes come 5 to 10 s apart, so the difference from this takes one character. */
+const USUAL_STEP_S = 8;
 
 const toUnits = (degrees: number) => Math.round(degrees * UNITS_PER_DEGREE);
 const toSeconds = (ms: number) => Math.round(ms / SECOND_MS);
@@ -28,23 +30,27 @@ export function packPatches(
   for (const {slot, from, points} of patches) {
     numbers.push(slot, from, points.length);
   }
-  const pushColumn = (read: (place: Origin) => number, withLink: boolean) => {
+  for (const axis of ['lat', 'lon'] as const) {
     for (const {points} of patches) {
-      let value = read(origin);
+      let value = toUnits(origin[axis]);
       let step = 0;
       points.forEach((point, index) => {
-        const nextStep = read(point) - value;
+        const nextStep = toUnits(point[axis]) - value;
         // Walkers keep their pace, so the change of a step is smaller than the step.
-        const change = nextStep - step;
-        numbers.push(withLink ? change * LINK_KINDS + point.link : change);
+        numbers.push(nextStep - step);
         value += nextStep;
         step = index === 0 ? 0 : nextStep;
       });
     }
-  };
-  pushColumn(place => toUnits(place.lat), false);
-  pushColumn(place => toUnits(place.lon), false);
-  pushColumn(place => toSeconds(place.at), true);
+  }
+  for (const {points} of patches) {
+    let seconds = toSeconds(origin.at);
+    for (const {at, link} of points) {
+      const step = toSeconds(at) - seconds;
+      numbers.push((step - USUAL_STEP_S) * LINK_KINDS + link);
+      seconds += step;
+    }
+  }
   return encode(numbers);
 }
 
@@ -71,20 +77,19 @@ export function unpackPatches(text: string, origin: Origin): TrailPatch[] {
     let seconds = toSeconds(origin.at);
     let latStep = 0;
     let lonStep = 0;
-    let timeStep = 0;
     for (let index = 0; index < length; index++, next++) {
       const timeAndLink = numbers[next + 2 * total]!;
       const timeChange = Math.floor(timeAndLink / LINK_KINDS);
       lat += latStep += numbers[next]!;
       lon += lonStep += numbers[next + total]!;
-      seconds += timeStep += timeChange;
+      seconds += USUAL_STEP_S + timeChange;
       points.push({
         lat: lat / UNITS_PER_DEGREE,
         lon: lon / UNITS_PER_DEGREE,
         at: seconds * SECOND_MS,
         link: (timeAndLink - timeChange * LINK_KINDS) as Link,
       });
-      if (index === 0) latStep = lonStep = timeStep = 0;
+      if (index === 0) latStep = lonStep = 0;
     }
     patches.push({slot, from, points});
   }

@@ -4,18 +4,33 @@ import {PIN, walkEast} from '../../../common/testing/walks';
 import {runScene} from './runScene';
 import {startScene} from './testing/testScene';
 
-test('a gap that someone walks through is replaced within seconds', () => {
+test('a gap that someone walks through is replaced at once', () => {
   const map = startScene();
   map.run();
   expect(map.summary().gaps[0].radiusM).toBeGreaterThan(480);
   map.walk(0, walkEast(1000, {fromM: -500}));
-  map.run(15);
+  map.run();
   const [first, second, third] = map.summary().gaps;
   for (const gap of [first, second]) {
     expect(Math.abs(gap.radiusM - 245)).toBeLessThan(15);
     expect(Math.abs(distanceM(PIN, gap) - 255)).toBeLessThan(15);
   }
   expect(third.radiusM).toBeLessThan(150);
+});
+
+test('no gap lies over the ground of someone walking into it', () => {
+  const map = startScene();
+  for (let metres = 10; metres <= 600; metres += 10) {
+    const fixes = walkEast(metres, {fromM: -500});
+    map.walk(0, fixes);
+    map.run();
+    for (const gap of map.summary().gaps) {
+      const nearestM = Math.min(...fixes.map(fix => distanceM(gap, fix)));
+      expect(nearestM).toBeGreaterThan(gap.radiusM + 7);
+    }
+  }
+  map.run(15);
+  expect(map.summary().gaps[0].radiusM).toBeGreaterThan(230);
 });
 
 test('gaps keep their places and numbers while nobody enters them', () => {
