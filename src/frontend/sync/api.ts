@@ -8,6 +8,8 @@ import {ApiError} from './apiError';
 export {ApiError};
 
 const TIMEOUT_MS = 20 * SECOND_MS;
+/** A Wi-Fi portal's `Retry-After` must not hold the queue long after the phone has left it. */
+const LONGEST_FOREIGN_WAIT_MS = 60 * SECOND_MS;
 
 export type ApiOptions = {
   serverUrl: string;
@@ -63,7 +65,13 @@ export function createApi(options: ApiOptions): AxiosInstance {
   api.interceptors.response.use(
     reply => {
       const serverMs = Number(reply.headers[SERVER_TIME_HEADER]);
-      if (!serverMs) throw ApiError.unreachable(retryAfterMs(reply));
+      if (!serverMs) {
+        const waitMs = Math.min(
+          retryAfterMs(reply) ?? 0,
+          LONGEST_FOREIGN_WAIT_MS,
+        );
+        throw ApiError.unreachable(waitMs);
+      }
       // The reply to a GET may come from a cache, with the time of long ago.
       const mayBeCached =
         reply.config.method === 'get' &&

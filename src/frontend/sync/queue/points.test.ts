@@ -146,6 +146,19 @@ test('Retry-After holds every lane, even on a flush, until it has passed', async
   expect(phone.queued()).toMatchObject({waitingPoints: 0, clues: []});
 });
 
+test('a Wi-Fi portal cannot hold the queue for more than a minute', async ({
+  phone,
+  alert,
+}) => {
+  await phone.join(alert);
+  phone.link.fate = () => ({status: 503, headers: {'retry-after': 86_400}});
+  await phone.walk(1);
+  phone.link.goOnline();
+  await phone.walk(7);
+  await phone.client.queue.flush();
+  await expectWalkStored(phone, alert);
+});
+
 test('a refused item ahead of good ones is dropped with its reason, and the rest arrive', async ({
   phone,
   creator,

@@ -2,7 +2,7 @@ import type {Clock} from '../../../common/time';
 import {ApiError} from '../apiError';
 import {backoffMs} from '../backoff';
 import {oneAtATime} from '../oneAtATime';
-import {createPause, type Pause} from './pause';
+import {createPause, type Pause} from '../pause';
 
 type PumpOptions = {
   /** Sends what waits in a lane, and may ask for a rest. Rejects if any has to be tried again. */

@@ -9,7 +9,7 @@ import {ApiError} from '../apiError';
 import {folderOf, type KeyValueStore} from '../storage';
 import {createClueLane, type PhotoUploader, type QueuedClue} from './clueLane';
 import type {LaneOptions, Refusal} from './lane';
-import {createPause} from './pause';
+import {createPause} from '../pause';
 import {createPointLane} from './pointLane';
 import {createPump, type Pump} from './pump';
 import {createStepLane} from './stepLane';

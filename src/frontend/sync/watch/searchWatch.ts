@@ -8,6 +8,7 @@ import type {Origin} from '../../../common/wire/patches';
 import {ApiError} from '../apiError';
 import {listenTo} from '../listenTo';
 import {oneAtATime} from '../oneAtATime';
+import {createPause} from '../pause';
 import type {UploadQueue} from '../queue/queue';
 import type {LiveSocket} from '../socket';
 import type {KeyValueStore} from '../storage';
@@ -68,6 +69,7 @@ export function watchSearch(
     ...cache.picture,
   }));
   const feed = createTrailFeed({api, alertId, trails, signal, onVoid: reload});
+  const retryAfter = createPause(now);
   let origin: Origin | null = null;
   /** Events since the snapshot was asked for, which it may or may not include. */
   let overtaking: SearchEvent[] | null = null;
@@ -119,6 +121,7 @@ export function watchSearch(
       if (signal.aborted) return;
       const error = ApiError.from(thrown);
       store.setState({error, isLive: false});
+      retryAfter.start(error.retryAfterMs ?? 0);
       if (error.isRefusal) forget();
       return;
     }
@@ -154,7 +157,7 @@ export function watchSearch(
   const ticker = setInterval(() => {
     if (store.getState().isLive) return save();
     isSubscribing = false;
-    reload();
+    if (retryAfter.leftMs() === 0) reload();
   }, TICK_MS);
   const stops = [
     listenTo(socket.events, {

@@ -1,4 +1,4 @@
-import type {Clock} from '../../../common/time';
+import type {Clock} from '../../common/time';
 
 export type Pause = {start(ms: number): void; leftMs(): number};
 
