@@ -63,7 +63,7 @@ export function TrackingNotices(): ReactNode {
   if (isRecording) return <RestartWhenAllowed />;
   if (!ending) return null;
   const {reason, title} = ending;
-  const dismiss = () => recorder.dismiss('ending');
+  const dismiss = () => recorder.dismissEnding();
   return (
     <Sheet
       open

@@ -103,6 +103,37 @@ test('a home known only from a rough indoor position is private on the way back'
   expect(nearestTo(HOME, phone.sent())).toBeGreaterThan(150);
 });
 
+test('a start that was placed is not moved to wherever the first fix comes, much later', async () => {
+  const {phone, alert, drawnM} = await startOuting();
+  await phone.join(alert, placeAt(3000));
+  await phone.report(0, 0, {seconds: 600});
+  await phone.walkTo(100);
+  expect(await drawnM()).toBeGreaterThan(90);
+});
+
+test.each([
+  ['a fresh fix', []],
+  ['the fix cached as it closed', [3598]],
+  ['a fix cached on the way', [600]],
+])(
+  'an app closed without leaving, and opened at home an hour later to %s, does not show the home',
+  async (_, ages) => {
+    const {server, phone: closed, alert} = await startOuting();
+    await closed.join(alert);
+    await closed.report(300, 0);
+    await closed.walkTo(400);
+    const phone = await closed.relaunch({afterSeconds: 3600});
+    for (const seconds of ages) {
+      await phone.report(0, 400, {at: server.clock.now() - seconds * 1000});
+    }
+    await phone.report(0, 0);
+    expect(phone.status()).toBe('private');
+    await phone.walkTo(300);
+    expect(phone.sent().length).toBeGreaterThan(10);
+    expect(nearestTo(HOME, phone.sent())).toBeGreaterThan(150);
+  },
+);
+
 test('a home stays private after a restart, and after a rejoin that starts its trail elsewhere', async () => {
   const {phone: before, alert} = await startOuting();
   await before.join(alert, HOME);
@@ -147,8 +178,13 @@ test('on any walk near the circle, nothing inside is sent and nothing withheld i
   const alert = {...PIN, radiusM: 500, id: 'a', title: 'Lost'};
   fc.assert(
     fc.property(fc.array(step, {minLength: 20}), steps => {
-      const {circles} = startPrivacy([], HOME);
-      let recording = startRecording(alert, 'p', START, startPrivacy(circles));
+      const {circles} = startPrivacy([], START, HOME);
+      let recording = startRecording(
+        alert,
+        'p',
+        START,
+        startPrivacy(circles, START),
+      );
       let [trace, seconds, isCut] = [null, 0, false];
       for (const [east, north, wait, accuracyM] of steps) {
         const fix = fixAt(east, north, (seconds += wait), {accuracyM});
@@ -168,13 +204,19 @@ test('on any walk near the circle, nothing inside is sent and nothing withheld i
   );
 });
 
-test('a searcher can choose to share their private area after all', async () => {
-  const {phone, alert, drawnM} = await startOuting();
+test('a searcher can share the private area that they are in, and their others stay private', async () => {
+  const {phone, alert} = await startOuting();
   await phone.join(alert, HOME);
+  await phone.walkTo(400);
+  await phone.recorder.leave();
+  await phone.join(alert, 'here');
   await phone.stand(20);
+  expect(phone.status()).toBe('private');
   phone.recorder.giveUpPrivacy();
-  await phone.walkTo(100);
-  expect(await drawnM()).toBeGreaterThan(80);
+  await phone.walkTo(380);
+  expect(phone.status()).toBe('recording');
+  await phone.walkTo(0);
+  expect(nearestTo(HOME, phone.sent())).toBeGreaterThan(150);
 });
 
 test('privacy is a choice wherever it would hide part of the search, or might', () => {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {distanceM, wrapLon, type LatLon} from '../../common/geo';
-import {SECOND_MS} from '../../common/time';
+import {MINUTE_MS, SECOND_MS} from '../../common/time';
 import {isUsable, type Fix, type Reading} from '../../common/tracking/fix';
 import {
   advanceTrace,
@@ -14,6 +14,8 @@ export const PRIVATE_RADIUS_M = 150;
 
 /** The first fix may be a spike, so those that follow it this soon are protected too. */
 const SETTLING_MS = 30 * SECOND_MS;
+/** This long after the start was roughly placed, a fix elsewhere means that they have set off. */
+const SET_OFF_MS = 2 * MINUTE_MS;
 
 /** Indoors, a Wi-Fi position this rough may be all that is ever known of the start. */
 export const ROUGHEST_START_M = 100;
@@ -26,8 +28,13 @@ export const Circle = v.object({
 
 export const Privacy = v.object({
   circles: v.array(Circle),
-  /** While the start is still being located: the time of its first usable fix, if any. */
-  locating: v.nullable(v.object({firstFixAt: v.nullable(v.number())})),
+  /** While the start is still being located: when it was first placed at all, and by a usable fix. */
+  locating: v.nullable(
+    v.object({
+      placedAt: v.nullable(v.number()),
+      firstFixAt: v.nullable(v.number()),
+    }),
+  ),
 });
 export type Privacy = v.InferOutput<typeof Privacy>;
 
@@ -55,11 +62,24 @@ function withCircleAround(
 }
 
 /** `kept` are the circles of earlier Joins: a home stays private on a rejoin anywhere. */
-export function startPrivacy(kept: Zone[], around?: LatLon | 'here'): Privacy {
+export function startPrivacy(
+  kept: Zone[],
+  now: number,
+  around?: LatLon | 'here',
+): Privacy {
   if (!around) return {circles: kept, locating: null};
+  const isPlaced = around !== 'here';
   return {
-    circles: around === 'here' ? kept : withCircleAround(kept, around),
-    locating: {firstFixAt: null},
+    circles: isPlaced ? withCircleAround(kept, around) : kept,
+    locating: {placedAt: isPlaced ? now : null, firstFixAt: null},
+  };
+}
+
+/** Gives up the circles that hold `place`, and keeps the others. */
+export function withoutCirclesAt({circles}: Privacy, place: LatLon): Privacy {
+  return {
+    circles: circles.filter(circle => !isPrivate([circle], place)),
+    locating: null,
   };
 }
 
@@ -80,19 +100,25 @@ export function locateStart(
   ) {
     return privacy;
   }
+  // A cached position must not use up the time that the true one needs to arrive.
+  const since = Math.max(reading.at, now);
+  const {at} = reading;
   const {firstFixAt} = locating;
-  if (firstFixAt !== null && reading.at - firstFixAt > SETTLING_MS) {
+  const placedAt = locating.placedAt ?? since;
+  const isElsewhere = !isPrivate(circles, reading);
+  if (
+    at - (firstFixAt ?? at) > SETTLING_MS ||
+    (isElsewhere && at - placedAt > SET_OFF_MS)
+  ) {
     return {circles, locating: null};
   }
-  const {at} = reading;
-  const isElsewhere = !isPrivate(circles, reading);
   const isFirstFix = firstFixAt === null && isUsable(reading, joinedAt, now);
   return {
     circles:
       isFirstFix || isElsewhere
         ? withCircleAround(circles, reading, errorM)
         : circles,
-    locating: isFirstFix ? {firstFixAt: at} : locating,
+    locating: {placedAt, firstFixAt: isFirstFix ? since : firstFixAt},
   };
 }
 

@@ -10,16 +10,17 @@ import {folderOf, type KeyValueStore} from '../sync/storage';
 import {isVague, type Ending, type EndReason} from './ending';
 import {History} from './history';
 import type {LocationSource} from './locationSource';
-import {startPrivacy} from './privacy';
+import {startPrivacy, withoutCirclesAt} from './privacy';
 import {createRecorderStore, type RecorderStore} from './recorderStore';
 import {
   applyReading,
   startRecording,
-  withGapUntil,
+  resumeRecording,
+  withNothingAfter,
   type Recording,
 } from './recording';
 import {followSearch, type NewsSources, type SearchNews} from './searchNews';
-import {isStillSearchingDue, isWeakGpsWarningDue} from './status';
+import {reminderDue} from './status';
 
 type RecorderEvents = {
   /** `ownTrail` of this search has changed. */
@@ -61,6 +62,8 @@ export class Recorder {
       onAlert: alert => this.followAlert(alert),
       onEnd: (alertId, reason) => this.end(alertId, reason),
     });
+    // Now, because the OS may deliver a reading before any screen calls `resume`.
+    this.noteSilence();
   }
 
   /** Needs no network and no fix. Leaves any other search. Rejects if storage is full. */
@@ -69,9 +72,10 @@ export class Recorder {
     if (this.saved()?.alertId === alert.id) return this.resume();
     this.queueLeave();
 
+    const now = clock.now();
     const kept = this.history.privateCircles(alert.id);
-    const privacy = startPrivacy(kept, privateAround);
-    const recording = startRecording(alert, nanoid(), clock.now(), privacy);
+    const privacy = startPrivacy(kept, now, privateAround);
+    const recording = startRecording(alert, nanoid(), now, privacy);
     const {alertId, participationId, joinedAt} = recording;
     this.history.addLeg(alertId, participationId, privacy.circles);
     queue.addJoin({id: participationId, alertId, at: joinedAt});
@@ -90,7 +94,7 @@ export class Recorder {
     this.store.setState(this.store.load());
     const recording = this.saved();
     if (recording) {
-      this.amend(withGapUntil(recording, this.parts.clock.now()));
+      this.noteSilence();
       this.events.emit('trail', recording.alertId);
       void this.news.check();
     }
@@ -110,29 +114,19 @@ export class Recorder {
 
   /** Does what falls due with time. Call it on a timer too, for when no readings come. */
   async tick(): Promise<void> {
-    const now = this.parts.clock.now();
     const recording = this.saved();
     const held = this.store.getState().recording;
-    // Another tab has joined or left.
-    if (recording?.participationId !== held?.participationId)
+    // If what is saved is not what is held, another tab has joined, left or recorded.
+    if (recording?.participationId !== held?.participationId) {
       await this.resume();
-    if (!recording) return;
-    if (recording.heardAt !== held?.heardAt) {
+    } else if (recording && recording.heardAt !== held?.heardAt) {
       this.store.setState({recording});
       this.events.emit('trail', recording.alertId);
     }
-    if (
-      isWeakGpsWarningDue(recording, now) &&
-      this.amend({warnedOfWeakGpsAt: now})
-    ) {
-      this.events.emit('weakGps', recording);
-    }
-    if (
-      isStillSearchingDue(recording, now) &&
-      this.amend({askedIfSearchingAt: now})
-    ) {
-      this.events.emit('stillSearching', recording);
-    }
+    if (!recording) return;
+    const due = reminderDue(recording, this.parts.clock.now());
+    if (due && this.store.amend(due.note))
+      this.events.emit(due.name, recording);
     await this.news.checkIfDue();
   }
 
@@ -144,18 +138,21 @@ export class Recorder {
     }));
   }
 
-  /** From now on, the places kept private in this search are recorded like any other. */
+  /** From now on, the private area that the searcher is in is recorded like any other. */
   giveUpPrivacy(): void {
     const recording = this.saved();
-    if (!recording) return;
-    this.history.keepPrivate(recording.alertId, []);
-    this.amend({privacy: startPrivacy([])});
+    if (!recording?.here) return;
+    const privacy = withoutCirclesAt(recording.privacy, recording.here);
+    this.history.keepPrivate(recording.alertId, privacy.circles);
+    this.store.amend({privacy});
   }
 
-  dismiss(notice: 'gap' | 'zoneChange' | 'ending'): void {
-    if (notice === 'gap') this.amend({gap: null});
-    if (notice === 'zoneChange') this.amend({hasZoneChanged: false});
-    if (notice === 'ending') this.store.save({ending: null});
+  dismissGap(): void {
+    this.store.amend({gap: null});
+  }
+
+  dismissEnding(): void {
+    this.store.save({ending: null});
   }
 
   /** Stops listening to the server. GPS runs on until `leave`. */
@@ -173,8 +170,7 @@ export class Recorder {
       .map(reading => ({...reading, at: clock.correct(reading.at)}))
       .sort((a, b) => a.at - b.at);
 
-    // A Join stamped by a clock that has since proved fast must not bar every fix.
-    let recording = {...from, joinedAt: Math.min(from.joinedAt, now)};
+    let recording = withNothingAfter(from, now);
     for (const reading of inOrder) {
       const step = applyReading(recording, reading, leg.trace, now);
       const {circles} = step.recording.privacy;
@@ -188,19 +184,25 @@ export class Recorder {
     const distanceM = trailLengthM(leg.trail);
     const lastMoveAt = leg.trace?.lastMoveAt ?? recording.joinedAt;
     this.store.save({recording: {...recording, distanceM, lastMoveAt}});
-    if (leg.trail.points.length > pointCount)
-      this.events.emit('trail', alertId);
+    const hasGrown = leg.trail.points.length > pointCount;
+    if (hasGrown) this.events.emit('trail', alertId);
+  }
+
+  private noteSilence(): void {
+    const recording = this.saved();
+    const now = this.parts.clock.now();
+    if (recording) this.store.amend(resumeRecording(recording, now));
   }
 
   private followAlert({id, title, lat, lon, radiusM}: Alert): void {
     const recording = this.saved();
     if (recording?.alertId !== id) return;
     const {zone} = recording;
-    this.amend({title});
+    this.store.amend({title});
     if (zone.lat === lat && zone.lon === lon && zone.radiusM === radiusM) {
       return;
     }
-    this.amend({zone: {lat, lon, radiusM}, hasZoneChanged: true});
+    this.store.amend({zone: {lat, lon, radiusM}});
     this.events.emit('zoneChanged', recording);
   }
 
@@ -251,14 +253,6 @@ export class Recorder {
 
   private saved(): Recording | null {
     return this.store.load().recording;
-  }
-
-  private amend(change: Partial<Recording>): boolean {
-    const saved = this.saved();
-    const recording = saved && {...saved, ...change};
-    return (
-      !!recording && this.store.attempt(() => this.store.save({recording}))
-    );
   }
 }
 

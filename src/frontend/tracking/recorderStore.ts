@@ -19,6 +19,8 @@ export type RecorderStore = StoreApi<RecorderState> & {
   save(change: Partial<Saved>): void;
   /** Runs `write`, noting a full storage instead of throwing. Says whether it went through. */
   attempt(write: () => void): boolean;
+  /** Attempts to change the recording, if there is one. */
+  amend(change: Partial<Recording>): boolean;
 };
 
 export function createRecorderStore(storage: KeyValueStore): RecorderStore {
@@ -31,24 +33,30 @@ export function createRecorderStore(storage: KeyValueStore): RecorderStore {
     hasFailedToStart: false,
     isStorageFull: false,
   }));
-  return {
-    ...store,
-    load,
-    save(change) {
-      for (const [key, value] of Object.entries(change)) {
-        if (value) writeStored(storage, key, value);
-        else storage.remove(key);
-      }
-      store.setState(change);
-    },
-    attempt(write) {
-      try {
-        write();
-        return true;
-      } catch {
-        store.setState({isStorageFull: true});
-        return false;
-      }
-    },
-  };
+
+  function save(change: Partial<Saved>) {
+    for (const [key, value] of Object.entries(change)) {
+      if (value) writeStored(storage, key, value);
+      else storage.remove(key);
+    }
+    store.setState(change);
+  }
+
+  function attempt(write: () => void) {
+    try {
+      write();
+      return true;
+    } catch {
+      store.setState({isStorageFull: true});
+      return false;
+    }
+  }
+
+  function amend(change: Partial<Recording>) {
+    const {recording} = load();
+    if (!recording) return false;
+    return attempt(() => save({recording: {...recording, ...change}}));
+  }
+
+  return {...store, load, save, attempt, amend};
 }

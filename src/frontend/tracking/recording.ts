@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {isUsable, ACCURACY_M} from '../../common/tracking/fix';
 import type {Fix, Reading} from '../../common/tracking/fix';
 import {MAX_STEP, type Trace} from '../../common/tracking/trace';
+import {MINUTE_MS} from '../../common/time';
 import {isInTrackedArea, type Zone} from '../../common/zone';
 import {
   Circle,
@@ -9,9 +10,13 @@ import {
   locateStart,
   Privacy,
   somewhereOutside,
+  startPrivacy,
   wouldBeJoined,
 } from './privacy';
 import {NEW_SAMPLER, sample, Sampler, StoredFix} from './sampler';
+
+/** Someone who closed the app without leaving may well open it next at home. */
+export const MAY_BE_HOME_AFTER_MS = 30 * MINUTE_MS;
 
 /** One participation, as the phone holds it from Join to Leave. Times are the server's. */
 export const Recording = v.object({
@@ -35,8 +40,8 @@ export const Recording = v.object({
   distanceM: v.number(),
   /** A stretch of time with no readings, until the searcher has seen it. */
   gap: v.nullable(v.object({from: v.number(), to: v.number()})),
-  /** Whether the searcher has yet to see that the zone changed. */
-  hasZoneChanged: v.boolean(),
+  /** When the app was last launched or returned to. */
+  reopenedAt: v.optional(v.number(), 0),
   warnedOfWeakGpsAt: v.nullable(v.number()),
   askedIfSearchingAt: v.nullable(v.number()),
 });
@@ -64,28 +69,48 @@ export function startRecording(
     lastMoveAt: now,
     distanceM: 0,
     gap: null,
-    hasZoneChanged: false,
+    reopenedAt: 0,
     warnedOfWeakGpsAt: null,
     askedIfSearchingAt: null,
   };
 }
 
 /** Notes the silence before `at`, if it was long enough to break the trail. */
-export function withGapUntil(recording: Recording, at: number): Recording {
+function withGapUntil(recording: Recording, at: number): Recording {
   const {heardAt, here, gap} = recording;
-  if (here && at - heardAt > MAX_STEP.ms) {
+  // A slow first fix is not worth telling.
+  if (at - heardAt > (here ? MAX_STEP.ms : MAY_BE_HOME_AFTER_MS)) {
     return {...recording, gap: {from: heardAt, to: at}};
   }
   // What looked like silence on return to the app was readings held up on their way.
   return gap?.from === heardAt ? {...recording, gap: null} : recording;
 }
 
+/** On launch or on return to the app, which may have been given no readings meanwhile. */
+export function resumeRecording(recording: Recording, now: number): Recording {
+  return {...withGapUntil(recording, now), reopenedAt: now};
+}
+
+/** Stamps by a clock that has since proved fast must not bar the fixes to come. */
+export function withNothingAfter(recording: Recording, now: number): Recording {
+  return {
+    ...recording,
+    joinedAt: Math.min(recording.joinedAt, now),
+    heardAt: Math.min(recording.heardAt, now),
+    goodFixAt: Math.min(recording.goodFixAt, now),
+  };
+}
+
 function hear(recording: Recording, reading: Reading, now: number): Recording {
   const at = Math.min(reading.at, now);
-  if (!(at >= recording.heardAt)) return recording;
+  const {heardAt, reopenedAt, privacy} = recording;
+  if (!(at >= heardAt)) return recording;
   const {accuracyM} = reading;
+  const mayBeHome =
+    reopenedAt > heardAt && at - heardAt >= MAY_BE_HOME_AFTER_MS;
   return {
     ...withGapUntil(recording, at),
+    privacy: mayBeHome ? startPrivacy(privacy.circles, now, 'here') : privacy,
     heardAt: at,
     accuracyM: accuracyM !== null && accuracyM > 0 ? accuracyM : null,
   };
@@ -127,9 +152,10 @@ export function applyReading(
   now: number,
 ): Step {
   const {joinedAt} = before;
+  const {privacy, ...rest} = hear(before, reading, now);
   const heard = {
-    ...hear(before, reading, now),
-    privacy: locateStart(before.privacy, reading, joinedAt, now),
+    ...rest,
+    privacy: locateStart(privacy, reading, joinedAt, now),
   };
   if (!isUsable(reading, joinedAt, now)) return {recording: heard};
 

@@ -61,18 +61,21 @@ test('after the OS stopped it, the gap is told and is not drawn', async () => {
   await phone.walkTo(182);
   expect(gapSeconds()).toBe(260);
   expect(await drawnM()).toBeLessThan(153);
-  phone.recorder.dismiss('gap');
+  phone.recorder.dismissGap();
   expect(phone.state().recording.gap).toBeNull();
 });
 
-test('readings that were only held up take back the gap', async () => {
+test('readings that were only held up, even for 35 minutes, are all kept and take back the gap', async () => {
   const {phone, alert} = await startOuting();
   await phone.join(alert);
   await phone.walkTo(20);
-  const heldUp = [...phone.stepsTo(300)];
+  const heldUp = [400, -400, 400, -400].flatMap(eastM => [
+    ...phone.stepsTo(eastM),
+  ]);
   await phone.recorder.resume();
   expect(phone.state().recording.gap).not.toBeNull();
   await phone.recorder.accept(heldUp);
+  expect(phone.state().recording.distanceM).toBeGreaterThan(2700);
   expect(phone.state().recording.gap).toBeNull();
 });
 

@@ -7,6 +7,7 @@ import {MINUTE_MS} from '../../common/time';
 import {ApiError} from '../sync/api';
 import type {ServerClock} from '../sync/clock';
 import {listenTo} from '../sync/listenTo';
+import {oneAtATime} from '../sync/oneAtATime';
 import type {Refusal} from '../sync/queue/lane';
 import type {UploadQueue} from '../sync/queue/queue';
 import type {LiveSocket} from '../sync/socket';
@@ -41,7 +42,7 @@ export function followSearch(
   {recording, onAlert, onEnd}: Listener,
 ): SearchNews {
   let checkedAt = clock.now();
-  let isChecking = false;
+  let editsHeard = 0;
   let isClosed = false;
 
   function hearAlert({alert}: {alert: Alert}) {
@@ -63,16 +64,16 @@ export function followSearch(
     if (reason) onEnd(current.alertId, reason);
   }
 
-  async function check() {
+  const check = oneAtATime(async () => {
     const alertId = recording()?.alertId;
-    if (!alertId || isChecking) return;
-    isChecking = true;
-    checkedAt = clock.now();
+    if (!alertId || isClosed) return;
+    const editsBefore = editsHeard;
     try {
       const {data} = await api.get(`/alerts/${alertId}`);
       if (isClosed) return;
       const search = v.parse(Search, data);
-      hearAlert(search);
+      // The socket may have overtaken this reply with a later edit.
+      if (editsHeard === editsBefore) hearAlert(search);
       for (const participation of search.participations) {
         hearParticipation({participation});
       }
@@ -80,14 +81,15 @@ export function followSearch(
       const {code, isRefusal} = ApiError.from(error);
       const reason = isRefusal && !isClosed && endReasonOf(code);
       if (reason) onEnd(alertId, reason);
-    } finally {
-      isChecking = false;
     }
-  }
+  });
 
   const stops = [
     listenTo(socket.events, {
-      alert: hearAlert,
+      alert(event) {
+        editsHeard++;
+        hearAlert(event);
+      },
       participation: hearParticipation,
       resolved: ({alertId, status}) => onEnd(alertId, status),
       stale: ({alertId}) => alertId === recording()?.alertId && check(),
@@ -101,7 +103,9 @@ export function followSearch(
   return {
     check,
     async checkIfDue() {
-      if (Math.abs(clock.now() - checkedAt) >= CHECK_EVERY_MS) await check();
+      if (Math.abs(clock.now() - checkedAt) < CHECK_EVERY_MS) return;
+      checkedAt = clock.now();
+      await check();
     },
     close() {
       isClosed = true;

@@ -24,10 +24,7 @@ export function statusAt(recording: Recording, now: number): Status {
   return now - lastMoveAt >= IDLE_AFTER_MS ? 'still' : 'recording';
 }
 
-export function isWeakGpsWarningDue(
-  recording: Recording,
-  now: number,
-): boolean {
+function isWeakGpsWarningDue(recording: Recording, now: number): boolean {
   const {goodFixAt, warnedOfWeakGpsAt: warnedAt} = recording;
   return (
     statusAt(recording, now) === 'weak' &&
@@ -38,15 +35,30 @@ export function isWeakGpsWarningDue(
 }
 
 /** Asked once for each long rest. Moving outside the zone or in private does not end a rest. */
-export function isStillSearchingDue(
-  recording: Recording,
-  now: number,
-): boolean {
+function isStillSearchingDue(recording: Recording, now: number): boolean {
   const {lastMoveAt, askedIfSearchingAt: askedAt} = recording;
   return (
     now - lastMoveAt >= IDLE_AFTER_MS + ASK_AFTER_IDLE_MS &&
     (askedAt === null || askedAt < lastMoveAt)
   );
+}
+
+type Reminder = {
+  name: 'weakGps' | 'stillSearching';
+  /** Saving this keeps it from being given again. */
+  note: Partial<Recording>;
+};
+
+export function reminderDue(
+  recording: Recording,
+  now: number,
+): Reminder | null {
+  if (isWeakGpsWarningDue(recording, now)) {
+    return {name: 'weakGps', note: {warnedOfWeakGpsAt: now}};
+  }
+  return isStillSearchingDue(recording, now)
+    ? {name: 'stillSearching', note: {askedIfSearchingAt: now}}
+    : null;
 }
 
 /** Null when the device has gone quiet, since its last figure no longer holds. */

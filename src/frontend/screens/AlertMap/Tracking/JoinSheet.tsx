@@ -31,7 +31,7 @@ const messages = defineMessages({
   nearHome: {
     id: 'join.nearHome',
     defaultMessage:
-      'At home? Nothing in a private area leaves your phone, on the way back either.',
+      'At home? Keep it private, and nothing near here is shared, going out or coming back.',
   },
   farAway: {
     id: 'join.farAway',

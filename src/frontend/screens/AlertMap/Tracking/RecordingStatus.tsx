@@ -9,7 +9,7 @@ import {useRecording, useRecordingStatus} from '../../../hooks/useRecording';
 import {defineMessages} from '../../../messages';
 import {space} from '../../../theme';
 import type {Recording} from '../../../tracking/recording';
-import {RecordingNews} from './RecordingNews';
+import {GapNote} from './GapNote';
 import {StatusAdvice} from './StatusAdvice';
 
 const messages = defineMessages({
@@ -54,7 +54,12 @@ function Status({recording}: {recording: Recording}): ReactNode {
         </View>
       </View>
       <StatusAdvice recording={recording} {...state} />
-      <RecordingNews recording={recording} />
+      {recording.gap && (
+        <GapNote
+          ms={recording.gap.to - recording.gap.from}
+          isPrivate={state.status === 'private'}
+        />
+      )}
     </View>
   );
 }

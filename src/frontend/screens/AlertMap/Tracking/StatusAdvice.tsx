@@ -39,7 +39,7 @@ const messages = defineMessages({
   shareMessage: {
     id: 'advice.shareMessage',
     defaultMessage:
-      'From now on your trail is drawn around the place where you started, which may show where you live.',
+      'From now on your trail is drawn here too. If you are at home, that shows where you live.',
   },
   shareConfirm: {id: 'advice.shareConfirm', defaultMessage: 'Share this area'},
   blocked: {
