@@ -86,7 +86,7 @@ test.each([
   const {phone, alert} = await startOuting();
   await phone.join(alert, 'here');
   for (const reading of first) await phone.report(...reading);
-  await phone.report(0, 0, {seconds: 5});
+  await phone.report(0, 0, {seconds: 50});
   await phone.walkTo(300);
   await phone.walkTo(0);
   expect(phone.sent().length).toBeGreaterThan(10);

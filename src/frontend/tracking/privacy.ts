@@ -106,12 +106,11 @@ export function locateStart(
   const {firstFixAt} = locating;
   const placedAt = locating.placedAt ?? since;
   const isElsewhere = !isPrivate(circles, reading);
-  if (
-    at - (firstFixAt ?? at) > SETTLING_MS ||
-    (isElsewhere && at - placedAt > SET_OFF_MS)
-  ) {
-    return {circles, locating: null};
-  }
+  const isSettled = isElsewhere
+    ? at - placedAt > SET_OFF_MS
+    : at - (firstFixAt ?? at) > SETTLING_MS;
+  if (isSettled) return {circles, locating: null};
+
   const isFirstFix = firstFixAt === null && isUsable(reading, joinedAt, now);
   return {
     circles:
