@@ -290,7 +290,7 @@ test('a search opened before opens offline, and can be joined, walked and left o
   server,
 }) => {
   const {page, walker, points, participations} = await startSearch();
-  await expect(button(page, 'Join Search')).toBeVisible();
+  await expect.poll(() => rendered(page, /^zone\//)).not.toEqual([]);
   await button(page, 'Back').click();
   const row = page.getByRole('button', {name: /Lost beagle.*·/});
   await expect(row).toBeVisible();
