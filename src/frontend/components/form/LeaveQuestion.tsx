@@ -19,12 +19,19 @@ const messages = defineMessages({
 type Props = {
   isDirty: boolean;
   isSaved: boolean;
+  /** In place of "It has not been saved", when that is not certain. */
+  message?: string;
   /** Leaves the form. Called once it is saved, and so no longer guarded. */
   onSaved(): void;
 };
 
 /** Asks before a form's screen is closed with something unsaved on it. */
-export function LeaveQuestion({isDirty, isSaved, onSaved}: Props): ReactNode {
+export function LeaveQuestion({
+  isDirty,
+  isSaved,
+  message,
+  onSaved,
+}: Props): ReactNode {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
@@ -45,7 +52,7 @@ export function LeaveQuestion({isDirty, isSaved, onSaved}: Props): ReactNode {
       onClose={() => setWayOut(null)}
       icon="pencil-off"
       title={formatMessage(messages.title)}
-      message={formatMessage(messages.message)}
+      message={message ?? formatMessage(messages.message)}
       confirmLabel={formatMessage(messages.discard)}
       onConfirm={() => wayOut && navigation.dispatch(wayOut)}
     />

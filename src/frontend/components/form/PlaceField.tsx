@@ -2,8 +2,9 @@ import {useMutation} from '@tanstack/react-query';
 import type {ComponentProps, ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {LatLon} from '../../../common/geo';
+import {PIN_ERROR_M} from '../../hooks/useStartingPin';
 import {PlacePicker} from '../../map/PlacePicker';
 import {defineMessages} from '../../messages';
 import {askForCurrentPlace} from '../../platform/location';
@@ -25,15 +26,17 @@ const messages = defineMessages({
   },
 });
 
-type Props = {label: string} & Omit<
-  ComponentProps<typeof PlacePicker>,
-  'value' | 'onChange' | 'style'
->;
+type Props = {
+  label: string;
+  /** Controls that belong right under the map. */
+  children?: ReactNode;
+} & Omit<ComponentProps<typeof PlacePicker>, 'value' | 'onChange' | 'style'>;
 
 export function PlaceField<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  children,
   ...picker
 }: FieldOf<Values, Output> & Props): ReactNode {
   const {formatMessage} = useIntl();
@@ -43,7 +46,7 @@ export function PlaceField<Values extends FieldValues, Output>({
   } = useController({control, name});
   const locate = useMutation({
     async mutationFn() {
-      const place = await askForCurrentPlace();
+      const place = await askForCurrentPlace(PIN_ERROR_M);
       if (!place) throw new Error(formatMessage(messages.unknown));
       return place;
     },
@@ -62,17 +65,23 @@ export function PlaceField<Values extends FieldValues, Output>({
         onChange={choose}
         style={styles.map}
       />
+      {children}
       <ErrorText error={locate.error} />
-      <Button
-        variant="text"
-        icon="crosshairs-gps"
-        label={formatMessage(messages.locate)}
-        busy={locate.isPending}
-        onPress={() => locate.mutate(undefined, {onSuccess: onChange})}
-      />
-      <TypeCoordinates onChange={choose} />
+      <View style={styles.ways}>
+        <Button
+          variant="text"
+          icon="crosshairs-gps"
+          label={formatMessage(messages.locate)}
+          busy={locate.isPending}
+          onPress={() => locate.mutate(undefined, {onSuccess: onChange})}
+        />
+        <TypeCoordinates onChange={choose} />
+      </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({map: {height: 260, borderRadius: 6}});
+const styles = StyleSheet.create({
+  map: {height: 260, borderRadius: 6},
+  ways: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+});

@@ -35,17 +35,17 @@ const messages = defineMessages({
   save: {id: 'addClue.save', defaultMessage: 'Save'},
   public: {
     id: 'addClue.public',
-    defaultMessage: 'The note and pin are public.',
+    defaultMessage: 'The pin is public, so keep it off your home.',
   },
   withContact: {
     id: 'addClue.withContact',
     defaultMessage:
-      'The note and pin are public. The creator will also see your contact: {contact}',
+      'The pin is public, so keep it off your home. The creator will see your contact: {contact}',
   },
   noContact: {
     id: 'addClue.noContact',
     defaultMessage:
-      'The note and pin are public. The creator will see your contact if you add one in Settings.',
+      'The pin is public, so keep it off your home. The creator will see your contact if you add one in Settings.',
   },
   ended: {
     id: 'addClue.ended',

@@ -9,6 +9,7 @@ import {PhotoField} from '../../components/form/PhotoField';
 import {PlaceField} from '../../components/form/PlaceField';
 import {RadiusSlider} from '../../components/RadiusSlider';
 import {TextField} from '../../components/TextField';
+import {useArea} from '../../hooks/server/area';
 import {defineMessages} from '../../messages';
 import type {SosFormHandle} from './sosForm';
 
@@ -102,25 +103,25 @@ export function SosFields({control, hasEnded}: Props): ReactNode {
 
 function ZoneFields({control}: Pick<Props, 'control'>): ReactNode {
   const {formatMessage} = useIntl();
+  const area = useArea();
   const {value, onChange} = useController({control, name: 'radiusM'}).field;
   // An alert's own radius is a stop too, so that the slider cannot round it.
   const [stops] = useState(() =>
     [...new Set([...RADII_M, value])].sort((a, b) => a - b),
   );
   return (
-    <>
-      <PlaceField
-        control={control}
-        name="place"
-        label={formatMessage(messages.place)}
-        radiusM={value}
-      />
+    <PlaceField
+      control={control}
+      name="place"
+      label={formatMessage(messages.place)}
+      radiusM={value}
+      around={area}>
       <RadiusSlider
         label={formatMessage(messages.radius)}
         stops={stops}
         value={value}
         onChange={onChange}
       />
-    </>
+    </PlaceField>
   );
 }

@@ -27,6 +27,11 @@ const messages = defineMessages({
     defaultMessage:
       'The pin and your contact are public. If the pin is on your home, move it.',
   },
+  mayBeOut: {
+    id: 'sos.mayBeOut',
+    defaultMessage:
+      'If the signal dropped just as you published, the alert may be out. Check My Alerts.',
+  },
   offline: {
     id: 'sos.offline',
     defaultMessage: "You're offline — call emergency services if in danger.",
@@ -59,10 +64,10 @@ export function CreateSosScreen({
   if (publish.isSuccess && photo && 'uri' in photo)
     return <SendPhoto alertId={id} uri={photo.uri} onDone={openMap} />;
 
-  const error =
-    publish.error && ApiError.from(publish.error).isOffline
-      ? {message: formatMessage(messages.offline)}
-      : publish.error;
+  const isUnanswered = publish.error && ApiError.from(publish.error).isOffline;
+  const error = isUnanswered
+    ? {message: formatMessage(messages.offline)}
+    : publish.error;
   return (
     <FormScreen
       dock={
@@ -84,6 +89,9 @@ export function CreateSosScreen({
           <LeaveQuestion
             isDirty={Object.keys(formState.dirtyFields).length > 0}
             isSaved={publish.isSuccess}
+            message={
+              isUnanswered ? formatMessage(messages.mayBeOut) : undefined
+            }
             onSaved={openMap}
           />
         </>

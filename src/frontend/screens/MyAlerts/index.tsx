@@ -58,7 +58,7 @@ export function MyAlertsScreen(): ReactNode {
         data={data?.alerts}
         renderItem={({item}) => <OwnAlertRow alert={item} />}
         ListEmptyComponent={whenEmpty}
-        ListFooterComponent={UnsentClues}
+        ListHeaderComponent={UnsentClues}
         contentContainerStyle={[columnStyle, {flexGrow: 1}]}
       />
     </>
