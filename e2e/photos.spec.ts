@@ -1,0 +1,154 @@
+import {plainImage, uploadPhoto} from '../src/backend/testing/fixtures';
+import {PIN} from '../src/common/testing/walks';
+import {findBrowser} from '../tools/launch/browser.js';
+import {
+  choosePhoto,
+  cluesOf,
+  expectPhoto,
+  fillClue,
+  fillSos,
+  openClue,
+  ownAlerts,
+  shown,
+} from './support/forms';
+import {SPOT, startSearch} from './support/party';
+import {button, expect, test} from './support/test';
+
+test.use({
+  launchOptions: {
+    executablePath: findBrowser(),
+    args: ['--use-fake-device-for-media-stream'],
+  },
+});
+
+const small = () => plainImage(400, 300).jpeg().toBuffer();
+
+const photosKept = page =>
+  page.evaluate(
+    () =>
+      new Promise(resolve => {
+        indexedDB.open('keyval-store').onsuccess = ({target: {result}}) => {
+          const count = result
+            .transaction('keyval')
+            .objectStore('keyval')
+            .count();
+          count.onsuccess = () => resolve(count.result);
+        };
+      }),
+  );
+
+test('a photo added offline survives a restart, and arrives small and upright', async ({
+  server,
+  openApp,
+}) => {
+  const {ana, ben, alert, path} = await startSearch(server);
+  const page = await openApp(ben, {path, place: SPOT});
+  await fillClue(page, 'Clue', 'Paw prints');
+  await page.route(/\/(clues|media)$/, route => route.abort());
+  const onItsSide = plainImage(3200, 2400).withMetadata({orientation: 6});
+  await choosePhoto(page, await onItsSide.jpeg().toBuffer());
+  await expectPhoto(page, 'Your photo', [1200, 1600]);
+  await button(page, 'Save').click();
+  await expect(shown(page, '1 clue is waiting to send.')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'View').click();
+  await expectPhoto(page, 'The clue’s photo', [1200, 1600]);
+  await page.unrouteAll();
+  await page.reload();
+  await expect
+    .poll(() => cluesOf(ana, alert))
+    .toMatchObject([{photoRef: expect.any(String)}]);
+  await expect.poll(() => photosKept(page)).toBe(0);
+
+  const creator = await openApp(ana, {path});
+  const fetched = creator.waitForRequest(/\/media\//);
+  await openClue(creator, SPOT);
+  await expectPhoto(creator, 'The clue’s photo', [1200, 1600]);
+  expect((await fetched).url()).not.toContain(ana.token);
+});
+
+test('a photo that cannot be read or sent never costs its clue', async ({
+  server,
+  openApp,
+}) => {
+  const {ana, ben, alert, path} = await startSearch(server);
+  const page = await openApp(ben, {path, place: SPOT});
+  await page.route('**/media', route => route.abort());
+  await fillClue(page, 'Sighting', 'By the pond');
+  await choosePhoto(page, Buffer.from('not a picture'));
+  await expect(shown(page, 'That picture could not be read.')).toBeVisible();
+  await choosePhoto(page, await small());
+  await expectPhoto(page, 'Your photo', [400, 300]);
+  await button(page, 'Save').click();
+
+  await expect(shown(page, '1 photo is waiting to send.')).toBeVisible();
+  expect(await cluesOf(ana, alert)).toMatchObject([
+    {note: 'By the pond', photoRef: null},
+  ]);
+});
+
+test('an SOS goes out ahead of its camera photo, which can be sent again', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await server.signUp('Ana');
+  const page = await openApp(ana, {
+    path: '/app/sos',
+    place: PIN,
+    permissions: ['camera'],
+  });
+  await fillSos(page);
+  await button(page, 'Camera').click();
+  await expect
+    .poll(() => page.locator('video').evaluate(video => video.readyState))
+    .toBe(4);
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Remove photo')).toBeVisible();
+
+  await page.route('**/media', route => route.abort(), {times: 1});
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
+  expect(await ownAlerts(ana)).toMatchObject([{photoRef: null}]);
+  await button(page, 'Send the photo again').click();
+  await expect(page).toHaveURL(/\/search\//);
+  expect(await ownAlerts(ana)).toMatchObject([{photoRef: expect.any(String)}]);
+});
+
+test('a refused camera points to the library', async ({server, openApp}) => {
+  const page = await openApp(await server.signUp('Ana'), {path: '/app/sos'});
+  await button(page, 'Camera').click();
+  await expect(shown(page, 'The camera is not available.')).toBeVisible();
+});
+
+test('an alert’s photo is kept, replaced or removed by an edit', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await server.signUp('Ana');
+  const {photoRef} = await ana.raise({photoRef: await uploadPhoto(ana)});
+  const page = await openApp(ana, {path: '/app/my-alerts'});
+  const edit = button(page, 'Edit Lost beagle');
+  async function savedRef() {
+    await button(page, 'Save').click();
+    await expect(edit).toBeVisible();
+    return (await ownAlerts(ana))[0].photoRef;
+  }
+
+  await page.route('**/media/*', route => route.abort(), {times: 1});
+  await edit.click();
+  await button(page, 'Load it again').click();
+  await expectPhoto(page, 'Your photo', [40, 20]);
+  expect(await savedRef()).toBe(photoRef);
+
+  await edit.click();
+  await button(page, 'Remove photo').click();
+  await choosePhoto(page, await small());
+  await expectPhoto(page, 'Your photo', [400, 300]);
+  expect([photoRef, null]).not.toContain(await savedRef());
+
+  await edit.click();
+  await expectPhoto(page, 'Your photo', [400, 300]);
+  await button(page, 'Remove photo').click();
+  expect(await savedRef()).toBeNull();
+});
