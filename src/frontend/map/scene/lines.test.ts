@@ -126,3 +126,30 @@ test('a long search stays in a few bounded sources, and loses nothing', () => {
   );
   expect(segmentsOf(map.lines())).toEqual(segmentsOf(expected.lines()));
 });
+
+test('a loading history is drawn as it doubles, and whole once the pages stop', () => {
+  const map = startScene({people: 8, radiusM: 10_000});
+  const points = traced(
+    Array.from({length: 4001}, (_, step) => fixAt(step * 6, 0, step * 8)),
+  );
+  map.clock.now = START + 10 * HOUR_MS;
+  map.run();
+  const pagesDrawn = () => Math.round(segmentsOf(map.lines()).length / 4000);
+  const seen = [];
+  for (let slot = 0; slot < 7; slot++) {
+    map.scene.apply([{slot, from: 0, points}]);
+    map.run();
+    seen.push(pagesDrawn());
+  }
+  expect(seen).toEqual([1, 2, 2, 4, 4, 4, 4]);
+  map.run();
+  expect(pagesDrawn()).toBe(7);
+
+  // Ground that is taken back never waits.
+  map.scene.apply([
+    {slot: 7, from: 0, points},
+    {slot: 0, from: 0, points: []},
+  ]);
+  map.run();
+  expect(map.lines().some(f => f.properties.userId === 'user-0')).toBe(false);
+});

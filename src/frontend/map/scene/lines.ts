@@ -4,7 +4,10 @@ import {createHistory} from './history';
 import {createRecent} from './recent';
 import type {Source} from './source';
 import {SLIDE_MS, type Horizon} from './timeWindow';
-import type {Track} from './tracks';
+import {countBefore, type Track} from './tracks';
+
+/** More new vertices than this in one update mean that the history is loading. */
+const LOADING_VERTICES = 3000;
 
 export type Lines = {
   historySources: Source[];
@@ -21,6 +24,20 @@ export function createLines(tracks: ReadonlyMap<number, Track>): Lines {
   const history = createHistory(tracks);
   const recent = createRecent(tracks);
   let brightSince = Infinity;
+  /** Old vertices appended since the last update, and since the history was last drawn. */
+  let added = 0;
+  let undrawn = 0;
+  /** The window that the history shows, or null if it shows something that is no longer true. */
+  let drawnSince: number | null = null;
+
+  /** Redrawing after every page would be quadratic, so a loading history waits until it doubles. */
+  function mayWait({since}: Horizon): boolean {
+    return (
+      added > LOADING_VERTICES &&
+      since === drawnSince &&
+      2 * undrawn < countBefore(tracks.values(), Infinity)
+    );
+  }
 
   function invalidate(from: number, to: number): void {
     history.invalidate(from, to);
@@ -40,6 +57,7 @@ export function createLines(tracks: ReadonlyMap<number, Track>): Lines {
       const latestAt = held.at(-1)?.at ?? 0;
 
       if (droppedUntil !== null) {
+        drawnSince = null;
         // The vertex at the cut may change too.
         const intact = vertices.findLast(({index}) => index < kept - 1);
         invalidate(intact?.at ?? 0, Math.max(droppedUntil, latestAt));
@@ -49,11 +67,13 @@ export function createLines(tracks: ReadonlyMap<number, Track>): Lines {
       const first = isEndReplaced ? oldCount - 1 : oldCount;
       const changedAt = (isEndReplaced ? oldEnd : vertices[first])?.at;
       if (changedAt === undefined) return;
-      if (changedAt < brightSince) invalidate(changedAt, latestAt);
-      else recent.append(track, first);
+      if (changedAt >= brightSince) return recent.append(track, first);
+      invalidate(changedAt, latestAt);
+      added += vertices.length - first;
     },
 
     invalidate({trail: {vertices}}) {
+      drawnSince = null;
       if (vertices.length > 0) invalidate(vertices[0]!.at, vertices.at(-1)!.at);
     },
 
@@ -61,7 +81,13 @@ export function createLines(tracks: ReadonlyMap<number, Track>): Lines {
       const slide = horizon.brightSince - brightSince;
       const isSmooth = slide >= 0 && slide <= SLIDE_MS;
       if (!isSmooth) recent.invalidate();
-      history.update(horizon);
+      undrawn += added;
+      if (!mayWait(horizon)) {
+        history.update(horizon);
+        drawnSince = horizon.since;
+        undrawn = 0;
+      }
+      added = 0;
       // The tails keep what they hand to the history a little longer, so nothing blinks.
       recent.update(isSmooth ? brightSince : horizon.brightSince);
       brightSince = horizon.brightSince;
