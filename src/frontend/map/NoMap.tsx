@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Button} from '../components/Button';
 import {EmptyState} from '../components/ScreenState';
 import {defineMessages} from '../messages';
 import {colors} from '../theme';
@@ -19,17 +18,18 @@ const messages = defineMessages({
     defaultMessage:
       'This browser has WebGL turned off. Turn it on, or use another browser.',
   },
-  notLoaded: {id: 'noMap.notLoaded', defaultMessage: 'Check your connection.'},
-  retry: {id: 'noMap.retry', defaultMessage: 'Try again'},
+  notLoaded: {
+    id: 'noMap.notLoaded',
+    defaultMessage: 'It will appear when the connection is back.',
+  },
 });
 
 type Props = {
   reason: 'noToken' | 'noWebGl' | 'notLoaded';
   insets: Insets;
-  onRetry?(): void;
 };
 
-export function NoMap({reason, insets, onRetry}: Props): ReactNode {
+export function NoMap({reason, insets}: Props): ReactNode {
   const {formatMessage} = useIntl();
   return (
     <ScrollView
@@ -41,15 +41,8 @@ export function NoMap({reason, insets, onRetry}: Props): ReactNode {
       }}>
       <EmptyState
         title={formatMessage(messages.title)}
-        message={formatMessage(messages[reason])}>
-        {onRetry && (
-          <Button
-            variant="outlined"
-            label={formatMessage(messages.retry)}
-            onPress={onRetry}
-          />
-        )}
-      </EmptyState>
+        message={formatMessage(messages[reason])}
+      />
     </ScrollView>
   );
 }

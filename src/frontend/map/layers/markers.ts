@@ -8,20 +8,23 @@ import type {Layer} from '../types';
 
 const isActive: ExpressionSpecification = ['==', ['get', 'state'], 'active'];
 
-const radiusByZoom = (extraPx: number): ExpressionSpecification => [
-  'interpolate',
-  ['linear'],
-  ['zoom'],
-  12,
-  4 + extraPx,
-  17,
-  7 + extraPx,
-];
+/** From afar, hundreds of full-size markers would hide the ground that they have walked. */
+export function markerSizeFor(crowd: number): number {
+  return crowd <= 30 ? 5.5 : crowd <= 120 ? 4 : 2.75;
+}
+
+const CLOSE_UP_PX = 7;
+
+function byZoom(farPx: number, nearPx: number): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], 14, farPx, 17, nearPx];
+}
 
 type Options = {
   viewerId: string | null;
   selectedId: string | null;
   isEnded: boolean;
+  /** A marker's radius when zoomed out. */
+  markerPx: number;
 };
 
 /** Those who have left get a marker only while selected. Once the search ends, none is green. */
@@ -29,6 +32,7 @@ export function markerLayers({
   viewerId,
   selectedId,
   isEnded,
+  markerPx,
 }: Options): Layer[] {
   const is = (userId: string | null): ExpressionSpecification => [
     '==',
@@ -45,10 +49,10 @@ export function markerLayers({
     level: 'markers',
     type: 'circle',
     filter: isActive,
-    pulseRadius: 15,
+    pulseRadius: 3 * markerPx,
     paint: {
       'circle-color': MARKER_COLOURS.active,
-      'circle-radius': 6,
+      'circle-radius': markerPx,
       'circle-opacity': 0.45,
     },
   };
@@ -62,9 +66,9 @@ export function markerLayers({
       'circle-color': isEnded
         ? MARKER_COLOURS.idle
         : ['case', isActive, MARKER_COLOURS.active, MARKER_COLOURS.idle],
-      'circle-radius': radiusByZoom(0),
+      'circle-radius': byZoom(markerPx, CLOSE_UP_PX),
       'circle-stroke-color': OUTLINE_COLOUR,
-      'circle-stroke-width': 1.5,
+      'circle-stroke-width': byZoom(markerPx / 4, 2),
     },
   };
   const ring: Layer = {
@@ -74,7 +78,7 @@ export function markerLayers({
     filter: ['all', isShown, ['any', is(viewerId), is(selectedId)]],
     paint: {
       'circle-opacity': 0,
-      'circle-radius': radiusByZoom(2),
+      'circle-radius': byZoom(markerPx + 2, CLOSE_UP_PX + 2),
       'circle-stroke-color': OWN_TRAIL_COLOUR,
       'circle-stroke-width': 2.5,
     },

@@ -1,3 +1,4 @@
+import {useQuery} from '@tanstack/react-query';
 import {
   useEffect,
   useEffectEvent,
@@ -10,6 +11,8 @@ import {NoMap} from '../NoMap';
 import {ORNAMENTS, type RendererProps} from './contract';
 import {createWebMap, type WebMap} from './createWebMap';
 import {loadMapLibre} from './loadMapLibre';
+
+const RETRY_MS = 3000;
 
 export function Renderer({
   ref,
@@ -25,38 +28,30 @@ export function Renderer({
   const container = useRef<HTMLDivElement>(null);
   const firstCamera = useRef(initialCamera);
   const [map, setMap] = useState<WebMap | null>(null);
-  const [failure, setFailure] = useState<'notLoaded' | 'noWebGl' | null>(null);
-  const [attempt, setAttempt] = useState(0);
+  const [lacksWebGl, setLacksWebGl] = useState(false);
+  const {data: kit, failureCount} = useQuery({
+    queryKey: ['mapLibre'],
+    queryFn: loadMapLibre,
+    staleTime: Infinity,
+    structuralSharing: false,
+    retry: true,
+    retryDelay: RETRY_MS,
+  });
   const reportTap = useEffectEvent(onTap);
   const reportCamera = useEffectEvent(onCameraChange);
 
   useEffect(() => {
-    let created: WebMap | undefined;
-    let isWanted = true;
-    loadMapLibre().then(
-      kit => {
-        if (!isWanted || !container.current) return;
-        try {
-          created = createWebMap(kit, container.current, {
-            camera: firstCamera.current,
-            label,
-            onTap: tap => reportTap(tap),
-            onCameraChange: (camera, isByUser) =>
-              reportCamera(camera, isByUser),
-          });
-          setMap(created);
-          setFailure(null);
-        } catch {
-          setFailure('noWebGl');
-        }
-      },
-      () => setFailure('notLoaded'),
-    );
-    return () => {
-      isWanted = false;
-      created?.remove();
-    };
-  }, [attempt, label]);
+    if (!kit || !container.current) return;
+    const created = createWebMap(kit, container.current, {
+      camera: firstCamera.current,
+      label,
+      onTap: tap => reportTap(tap),
+      onCameraChange: (camera, isByUser) => reportCamera(camera, isByUser),
+    });
+    setMap(created);
+    setLacksWebGl(!created);
+    return created?.remove;
+  }, [kit, label]);
 
   useEffect(
     () => map?.setBase(baseStyle, mapboxToken),
@@ -83,13 +78,8 @@ export function Renderer({
         data-testid="map"
         style={{position: 'absolute', inset: 0, zIndex: 0}}
       />
-      {failure && (
-        <NoMap
-          reason={failure}
-          insets={insets}
-          onRetry={() => setAttempt(attempt + 1)}
-        />
-      )}
+      {lacksWebGl && <NoMap reason="noWebGl" insets={insets} />}
+      {!kit && failureCount > 0 && <NoMap reason="notLoaded" insets={insets} />}
     </>
   );
 }

@@ -12,6 +12,9 @@ import {
 import {drawOverlays, type OverlayDrawing} from './drawOverlays';
 import type {MapKit} from './loadMapLibre';
 
+/** Keeps a long credit out from under the floating buttons. */
+const CREDIT_CLEARANCE = 72;
+
 export type WebMap = RendererHandle & {
   setBase(style: BaseStyle, mapboxToken: string | null): void;
   setOverlays(overlays: readonly Overlay[]): void;
@@ -23,12 +26,13 @@ type Options = Pick<RendererProps, 'label' | 'onTap' | 'onCameraChange'> & {
   camera: Camera;
 };
 
-/** Throws where the browser has no WebGL. */
+/** Null where the browser has no WebGL. */
 export function createWebMap(
   {maplibre, icons}: MapKit,
   container: HTMLElement,
   {camera, label, onTap, onCameraChange}: Options,
-): WebMap {
+): WebMap | null {
+  if (!hasWebGl()) return null;
   let overlays: readonly Overlay[] = [];
   let drawing: OverlayDrawing | null = null;
   let token: string | null = null;
@@ -117,5 +121,8 @@ export function createWebMap(
   };
 }
 
-/** Keeps a long credit out from under the floating buttons. */
-const CREDIT_CLEARANCE = 72;
+function hasWebGl(): boolean {
+  const context = document.createElement('canvas').getContext('webgl2');
+  context?.getExtension('WEBGL_lose_context')?.loseContext();
+  return context !== null;
+}

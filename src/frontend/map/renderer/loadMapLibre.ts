@@ -1,3 +1,4 @@
+import axios from 'axios';
 import type * as MapLibre from 'maplibre-gl';
 import {ICONS} from '../icons';
 
@@ -6,26 +7,37 @@ export type MapKit = {
   icons: [name: string, image: HTMLImageElement][];
 };
 
+const SCRIPTS = {
+  main: '/maplibre/maplibre-gl.mjs',
+  shared: '/maplibre/maplibre-gl-shared.mjs',
+  worker: '/maplibre/maplibre-gl-worker.mjs',
+};
+
 let loading: Promise<MapKit> | undefined;
-let failures = 0;
 
 /** MapLibre is served beside the app, not in its bundle, so the first screen does not wait for it. */
 export function loadMapLibre(): Promise<MapKit> {
   return (loading ??= load().catch(error => {
     loading = undefined;
-    failures++;
     throw error;
   }));
 }
 
 async function load(): Promise<MapKit> {
-  // A browser remembers a failed import for as long as its address is the same.
-  const script = `/maplibre/maplibre-gl.mjs?attempt=${failures}`;
-  const [maplibre, icons] = await Promise.all([
-    import(/* @metro-ignore */ script) as Promise<typeof MapLibre>,
+  // Into the cache first: a download can be tried again, but a failed import or worker cannot.
+  const [icons] = await Promise.all([
     Promise.all(Object.entries(ICONS).map(loadIcon)),
     loadStylesheet('/maplibre/maplibre-gl.css'),
+    ...Object.values(SCRIPTS).map(url =>
+      axios.get(url, {responseType: 'blob'}),
+    ),
   ]);
+  const maplibre: typeof MapLibre = await import(
+    /* @metro-ignore */ SCRIPTS.main
+  );
+  maplibre.setWorkerUrl(SCRIPTS.worker);
+  // Or the worker would end with each map, and the next could not open offline.
+  maplibre.prewarm();
   return {maplibre, icons};
 }
 
@@ -40,8 +52,8 @@ async function loadIcon([name, asset]: [string, unknown]): Promise<
 }
 
 function loadStylesheet(href: string): Promise<unknown> {
+  const link = document.createElement('link');
   return new Promise((onload, onerror) => {
-    const link = document.createElement('link');
     document.head.append(
       Object.assign(link, {rel: 'stylesheet', href, onload, onerror}),
     );

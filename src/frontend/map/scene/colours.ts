@@ -1,4 +1,4 @@
-export const GROUND_COLOUR = '#CDBDF2';
+export const GROUND_COLOUR = '#BDA6F0';
 export const OWN_TRAIL_COLOUR = '#000000';
 export const OUTLINE_COLOUR = '#FFFFFF';
 export const MARKER_COLOURS = {active: '#1FA83D', idle: '#808088'} as const;

@@ -3,6 +3,7 @@ import {shallow} from 'zustand/vanilla/shallow';
 import {SWATH_M} from '../../../common/ground/swath';
 import type {Clock} from '../../../common/time';
 import {countKept} from '../../../common/trails/trail';
+import {markerSizeFor} from '../layers/markers';
 import {nextDrawnTrails, type DrawnTrails} from './drawnTrails';
 import {createFigures} from './figures';
 import {createFocus} from './focus';
@@ -91,6 +92,7 @@ export function createScene({alert, viewerId, now}: Options): Scene {
       viewerId,
       selectedId,
       isEnded,
+      markerPx: markerSizeFor(people.length),
     });
     publish({
       ...countGround(),

@@ -22,6 +22,7 @@ export type Styling = {
   viewerId: string | null;
   selectedId: string | null;
   isEnded: boolean;
+  markerPx: number;
 };
 
 export type Overlays = {
