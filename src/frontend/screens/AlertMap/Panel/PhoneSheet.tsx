@@ -13,7 +13,7 @@ import {
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {listenTo} from '../../../sync/listenTo';
-import {colors, floatingStyle, space} from '../../../theme';
+import {floatingStyle, space} from '../../../theme';
 import {useLiveMap} from '../liveMap';
 import {HEADER_HEIGHT} from '../Map/Header';
 import {Actions} from './Actions';
