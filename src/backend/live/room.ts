@@ -5,7 +5,7 @@ import type {Connection} from './connection';
 import {toFrame} from './frame';
 
 /** How long a change waits for others to share its frame. */
-export const FLUSH_MS = 300;
+export const FLUSH_MS = 340;
 
 const nothingPending = (): Pending => ({
   participationIds: new Set(),

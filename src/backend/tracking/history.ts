@@ -7,7 +7,7 @@ import {toSharedJson, type SharedJson} from '../http/sharedJson';
 import {originOf, packEntries, readLog} from './log';
 
 /** A page ends at a multiple of `entries`, so that readers who start apart soon ask for the same ones. */
-export const PAGE = {entries: 2000, characters: 250_000} as const;
+export const PAGE = {entries: 8000, characters: 250_000} as const;
 const CACHE_BYTES = 32 * 1024 * 1024;
 
 type PageRequest = OpenSearch & {epoch: string; after: number; upTo: number};
