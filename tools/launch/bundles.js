@@ -7,6 +7,7 @@ import {
   statSync,
   writeFileSync,
 } from 'node:fs';
+import {precompress} from './precompress.js';
 import {announce, fromRoot, runPackage, TO_STDERR} from './shell.js';
 
 const WEB_INPUTS = ['package-lock.json', 'app.config.ts', 'public/index.html'];
@@ -54,6 +55,7 @@ export async function ensureWebApp() {
       env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
     },
   );
+  await precompress(fromRoot('dist/web'));
   writeFileSync(WEB_STAMP, hash);
 }
 

@@ -18,12 +18,13 @@ async function deleteOwnAlerts(tx: Tx, userId: string) {
 async function refreshMaps(tx: Tx, userId: string) {
   const walks = await tx.db
     .selectFrom('participations')
-    .select(['id', 'alertId'])
+    .select('alertId')
+    .distinct()
     .where('userId', '=', userId)
     .execute();
-  for (const {id, alertId} of walks) {
+  for (const {alertId} of walks) {
     await bumpSearchEpoch(tx, alertId);
-    tx.publish({type: 'participation', alertId, participationId: id});
+    tx.publish({type: 'count', alertId});
   }
   const withClues = await tx.db
     .selectFrom('clues')
@@ -40,6 +41,11 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await refreshMaps(tx, userId);
   await withdrawReports(tx, userId);
   await withdrawPenalties(tx, userId);
+  await tx.db
+    .deleteFrom('reports')
+    .where('targetType', '=', 'user')
+    .where('targetId', '=', userId)
+    .execute();
   // Sessions, photos, tracks and blocks go with it. Clues lose their author.
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();
   tx.publish({type: 'signedOut', userId});

@@ -4,6 +4,7 @@ import {
   acceptsRecord,
   isJoinedBy,
   openSearch,
+  recordedAt,
   searchEnded,
 } from '../alerts/access';
 import {lockAlert, lockUser} from '../db/locks';
@@ -55,7 +56,7 @@ export async function addClue(
     return id;
   if (existing) throw new Refusal('id_taken', 'That id is already in use.');
 
-  const createdAt = time ? Math.max(0, Math.min(Date.parse(time), now)) : now;
+  const createdAt = recordedAt(alert, time, now);
   await requireAccepted(tx, alert, authorId, createdAt);
   await requireOwnPhoto(db, fields.photoRef, authorId);
   await db

@@ -1,7 +1,7 @@
 import {STATUS_CODES} from 'node:http';
 import swagger from '@fastify/swagger';
 import {toJsonSchema} from '@valibot/to-json-schema';
-import type {FastifySchema} from 'fastify';
+import type {FastifySchema, RouteOptions} from 'fastify';
 import plugin from 'fastify-plugin';
 import type {GenericSchema} from 'valibot';
 import manifest from '../../../package.json' with {type: 'json'};
@@ -12,8 +12,6 @@ declare module 'fastify' {
   interface FastifySchema {
     /** The body is a multipart form with one file, in this field. */
     fileField?: string;
-    /** The reply is a redirect. */
-    redirects?: boolean;
   }
 }
 
@@ -41,15 +39,16 @@ function describeEach(schemas: object) {
   );
 }
 
-function successOf(schema: FastifySchema, isSocket = false) {
+function successOf(schema: FastifySchema, route: RouteOptions) {
   if (schema.response) return describeEach(schema.response);
   if (schema.produces) return {200: FILE};
-  if (isSocket) return {101: NOTHING};
-  return {[schema.redirects ? 303 : 204]: NOTHING};
+  if (route.websocket) return {101: NOTHING};
+  const redirects = route.url.startsWith('/auth/:provider/');
+  return {[redirects ? 303 : 204]: NOTHING};
 }
 
-function describeReplies(schema: FastifySchema, isSocket?: boolean) {
-  const successes = Object.entries(successOf(schema, isSocket)).map(
+function describeReplies(schema: FastifySchema, route: RouteOptions) {
+  const successes = Object.entries(successOf(schema, route)).map(
     ([status, body]) => [status, {...body, description: STATUS_CODES[status]}],
   );
   const error = {$ref: '#/components/schemas/Error'};
@@ -97,9 +96,11 @@ export const openApi = plugin(async app => {
         url,
         schema: {
           ...schema,
+          // The socket's plugin hides its route.
+          hide: schema.hide && !route.websocket,
           ...describeEach({body, params, querystring}),
           ...(fileField && describeUpload(fileField)),
-          response: describeReplies(schema, route.websocket),
+          response: describeReplies(schema, route),
         },
       };
     },

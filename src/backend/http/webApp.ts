@@ -10,6 +10,8 @@ const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 export const webApp: Routes = async app => {
   await app.register(serveStatic, {
     root: resolve(app.config.WEB_DIR),
+    // The command says so itself when the folder is missing.
+    suppressWarning: true,
     preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, path) =>

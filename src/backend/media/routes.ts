@@ -12,19 +12,16 @@ const PHOTO_FIELD = 'photo';
 const PhotoRef = v.object({photoRef: Id});
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (file?.fieldname === PHOTO_FIELD) return await file.toBuffer();
-  } catch (error) {
-    if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    ) {
-      throw new Refusal(
-        'too_large',
-        `A photo can be ${MAX_PHOTO_BYTES / 2 ** 20} MB at most.`,
-      );
-    }
+  // Whatever fails here is a fault in the form.
+  const part = await request.file().catch(() => null);
+  const bytes = await part?.toBuffer().catch(() => null);
+  if (part?.file.truncated) {
+    throw new Refusal(
+      'too_large',
+      `A photo can be ${MAX_PHOTO_BYTES / 2 ** 20} MB at most.`,
+    );
   }
+  if (bytes && part?.fieldname === PHOTO_FIELD) return bytes;
   throw new Refusal(
     'invalid_request',
     `Send the file as multipart form data, in the field “${PHOTO_FIELD}”.`,

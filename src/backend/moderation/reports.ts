@@ -36,7 +36,8 @@ export async function recountReports(
         .selectFrom('reports')
         .select(eb => eb.fn.countAll<number>().as('count'))
         .where('targetType', '=', targetType)
-        .where('targetId', '=', targetId),
+        .where('targetId', '=', targetId)
+        .where('dismissed', '=', 0),
     })
     .where('id', '=', targetId)
     .returning('reportCount')

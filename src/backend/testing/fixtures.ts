@@ -50,3 +50,12 @@ export async function downloadPhoto(url, user, photoRef) {
   });
   return response.ok ? Buffer.from(await response.arrayBuffer()) : null;
 }
+
+/** Every row of every table, as text. */
+export async function dumpTables({db}) {
+  const dump = {};
+  for (const {name} of await db.introspection.getTables()) {
+    dump[name] = await db.selectFrom(name).selectAll().execute();
+  }
+  return JSON.stringify(dump);
+}

@@ -1,0 +1,138 @@
+import sharp from 'sharp';
+import {expect, test} from 'vitest';
+import {MAX_PHOTO_BYTES} from '../../common/limits';
+import {HOUR_MS} from '../../common/time';
+import {
+  addClue,
+  downloadPhoto,
+  hideByReports,
+  photoForm,
+  plainImage,
+  uploadPhoto,
+} from '../testing/fixtures';
+import {startScene} from '../testing/scene';
+
+test('a photo comes back upright, as a JPEG without its EXIF', async () => {
+  const {server, ana, ben} = await startScene();
+  const sideways = await plainImage(40, 20)
+    .withMetadata({orientation: 6})
+    .withExifMerge({
+      IFD0: {Artist: '12 Home Street'},
+      IFD3: {GPSLatitudeRef: 'N'},
+    })
+    .jpeg()
+    .toBuffer();
+  expect(sideways.includes('12 Home Street')).toBe(true);
+
+  const jpeg = await downloadPhoto(
+    server.url,
+    ben,
+    await uploadPhoto(ana, sideways),
+  );
+  const metadata = await sharp(jpeg).metadata();
+  expect(metadata).toMatchObject({format: 'jpeg', width: 20, height: 40});
+  expect(metadata.exif).toBeUndefined();
+  expect(jpeg.includes('12 Home Street')).toBe(false);
+});
+
+test.each(['png', 'webp'])('a large %s is shrunk to a JPEG', async format => {
+  const {server, ana} = await startScene();
+  const ref = await uploadPhoto(
+    ana,
+    await plainImage(4096, 64)[format]().toBuffer(),
+  );
+  expect(
+    await sharp(await downloadPhoto(server.url, ana, ref)).metadata(),
+  ).toMatchObject({
+    format: 'jpeg',
+    width: 2048,
+    height: 32,
+  });
+});
+
+test('the limit is 10 MB exactly; other formats and broken files are refused', async () => {
+  const {ana} = await startScene();
+  const jpeg = await plainImage(400, 400).jpeg().toBuffer();
+  const statusOf = async (bytes, field?) =>
+    (await ana.request('POST', '/media', photoForm(bytes, field))).status;
+  const paddedTo = size => Buffer.concat([jpeg], size);
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+
+  expect({
+    atLimit: await statusOf(paddedTo(MAX_PHOTO_BYTES)),
+    overLimit: await statusOf(paddedTo(MAX_PHOTO_BYTES + 1)),
+    farOver: await statusOf(paddedTo(2 * MAX_PHOTO_BYTES)),
+    pixels: await statusOf(
+      await plainImage(8001, 8000).png({compressionLevel: 1}).toBuffer(),
+    ),
+    svg: await statusOf(svg),
+    gif: await statusOf(await plainImage().gif().toBuffer()),
+    tiff: await statusOf(await plainImage().tiff().toBuffer()),
+    cutShort: await statusOf(jpeg.subarray(0, jpeg.length / 2)),
+    empty: await statusOf(''),
+    wrongField: await statusOf(jpeg, 'file'),
+    json: (await ana.request('POST', '/media', {photo: 'x'})).status,
+  }).toEqual({
+    atLimit: 200,
+    overLimit: 413,
+    farOver: 413,
+    pixels: 413,
+    svg: 415,
+    gif: 415,
+    tiff: 415,
+    cutShort: 415,
+    empty: 415,
+    wrongField: 400,
+    json: 400,
+  });
+});
+
+test('a photo that reports have hidden is left to its owner', async () => {
+  const {server, ana, ben, alert} = await startScene();
+  const photoRef = await uploadPhoto(ben);
+  const clue = await addClue(ben, alert.id, {photoRef});
+  expect(await downloadPhoto(server.url, ana, photoRef)).not.toBeNull();
+  await hideByReports(server, 'clue', clue.id);
+  expect(await downloadPhoto(server.url, ana, photoRef)).toBeNull();
+  expect(await downloadPhoto(server.url, ben, photoRef)).not.toBeNull();
+});
+
+const kept = (server, owner, refs) =>
+  Promise.all(
+    refs.map(async ref => !!(await downloadPhoto(server.url, owner, ref))),
+  );
+
+test('deleting an alert erases its photos and its clues’, unless another alert shows them', async () => {
+  const {server, ana, alert, path} = await startScene();
+  const [own, clues, shared] = await Promise.all(
+    [1, 2, 3].map(() => uploadPhoto(ana)),
+  );
+  await ana.patch(path, {photoRef: own});
+  await addClue(ana, alert.id, {photoRef: clues});
+  await addClue(ana, alert.id, {photoRef: shared});
+  await ana.raise({photoRef: shared});
+  await ana.delete(path);
+  expect(await kept(server, ana, [own, clues, shared])).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
+
+test('a photo that nothing shows is erased after a day', async () => {
+  const {server, clock, ana, alert, path} = await startScene();
+  const refs = await Promise.all([1, 2, 3].map(() => uploadPhoto(ana)));
+  await ana.patch(path, {photoRef: refs[0]});
+  await addClue(ana, alert.id, {photoRef: refs[1]});
+  // Starting runs the hourly housekeeping.
+  async function restartAfter(hours) {
+    await server.stop();
+    await expect(ana.get(path)).rejects.toThrow();
+    clock.advance(hours * HOUR_MS);
+    await server.start();
+  }
+  await restartAfter(23);
+  expect(await kept(server, ana, refs)).toEqual([true, true, true]);
+  await restartAfter(2);
+  expect(await kept(server, ana, refs)).toEqual([true, true, false]);
+});
