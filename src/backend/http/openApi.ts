@@ -97,7 +97,10 @@ export const openApi = plugin(async app => {
         schema: {
           ...schema,
           // The socket's plugin hides its route.
-          hide: schema.hide && !route.websocket,
+          ...(route.websocket && {
+            hide: false,
+            summary: 'The WebSocket of live events',
+          }),
           ...describeEach({body, params, querystring}),
           ...(fileField && describeUpload(fileField)),
           response: describeReplies(schema, route),
