@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {MINUTE_MS} from '../src/common/time';
-import {mapOf, rendered, renderedValues} from './support/map';
+import {coloursAt, mapOf, rendered, renderedValues} from './support/map';
 import {startParty} from './support/mapParty';
 import {button, expect, PHONE, test} from './support/test';
 import {createWalker, deviceOf, watchDevice} from './support/walk';
@@ -172,9 +172,7 @@ test('a search that cannot be reached says so, then loads', async ({
   });
   await expect(button(page, 'Try again')).toBeVisible();
   await page.unroute(search);
-  await expect(
-    page.getByText('Nothing is walked yet. Start near the pin.'),
-  ).toBeVisible();
+  await expect(page.getByText('No ground is walked yet')).toBeVisible();
 });
 
 test('the creator exports the search; a viewer shares or reports it', async ({
@@ -223,4 +221,21 @@ test('the creator exports the search; a viewer shares or reports it', async ({
   await viewer.getByRole('dialog').getByRole('radio').first().click();
   await button(viewer, 'Send report').click();
   await expect(viewer.getByRole('tab', {name: 'Feed'})).toBeVisible();
+});
+
+test('the map is whole on return from another screen', async ({
+  server,
+  openApp,
+}) => {
+  const party = await startParty(server, openApp);
+  const page = await party.watch(party.creator, {viewport: PHONE});
+  const corners = [450, 550, 650].map(north => party.at(-450, north));
+  await expect.poll(() => rendered(page, /^zone\/outside/)).not.toEqual([]);
+  const before = await coloursAt(page, corners);
+
+  await button(page, 'Add Clue').click();
+  await expect.poll(() => rendered(page, /^zone\/edge/)).not.toEqual([]);
+  await page.goBack();
+  await expect(page.getByText('0 searching')).toBeVisible();
+  await expect.poll(() => coloursAt(page, corners)).toEqual(before);
 });

@@ -67,7 +67,8 @@ export function Renderer({
   useImperativeHandle(ref, () => ({
     moveTo(camera, durationMs) {
       firstCamera.current = camera;
-      map?.moveTo(camera, durationMs);
+      if (map) map.moveTo(camera, durationMs);
+      else onCameraChange(camera, false);
     },
   }));
 

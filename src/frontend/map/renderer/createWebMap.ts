@@ -45,10 +45,16 @@ export function createWebMap(
     maxPitch: 0,
     dragRotate: false,
     fadeDuration: 0,
+    trackResize: false,
     attributionControl: false,
     locale: {'Map.Title': label},
     transformRequest: url => ({url: resolveMapboxUrl(url, token)}),
   });
+  // MapLibre's own tracking shrinks a covered screen's map, which then redraws on return.
+  const resizing = new ResizeObserver(() => {
+    if (container.clientWidth > 0) map.resize().redraw();
+  });
+  resizing.observe(container);
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.addControl(
@@ -116,6 +122,7 @@ export function createWebMap(
       void map.easeTo({center: to, zoom: to.zoom, duration}),
     remove() {
       stopDrawing();
+      resizing.disconnect();
       map.remove();
     },
   };

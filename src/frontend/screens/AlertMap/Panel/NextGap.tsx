@@ -26,7 +26,7 @@ const messages = defineMessages({
   pending: {id: 'gap.pending', defaultMessage: 'Looking for gaps'},
   unwalked: {
     id: 'gap.unwalked',
-    defaultMessage: 'Nothing is walked yet. Start near the pin.',
+    defaultMessage: 'No ground is walked yet',
   },
   none: {id: 'gap.noneLeft', defaultMessage: 'No large gap is left'},
 });

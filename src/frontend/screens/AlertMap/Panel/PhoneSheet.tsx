@@ -88,7 +88,7 @@ export function PhoneSheet({
           }
           style={{paddingBottom: safeArea.bottom + space.medium}}>
           <Summary isOnPhone />
-          <Actions />
+          <Actions style={styles.actions} />
         </View>
         <Details isOnPhone />
       </SearcherList>
@@ -97,5 +97,6 @@ export function PhoneSheet({
 }
 
 const styles = StyleSheet.create({
+  actions: {paddingTop: space.tiny},
   background: {...floatingStyle, borderRadius: 20},
 });
