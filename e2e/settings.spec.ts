@@ -1,3 +1,4 @@
+import {PIN} from '../src/common/testing/walks';
 import {button, expect, test} from './support/test';
 
 const path = '/app/settings';
@@ -64,4 +65,35 @@ test('deleting the account asks first, then leaves nothing on the server or the 
   const saved = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(saved).not.toContain(user.id);
   expect(await saved()).not.toContain(user.token);
+});
+
+test('a guest cannot sign out while a clue is unsent', async ({
+  server,
+  openApp,
+}) => {
+  const creator = await server.signUp('Creator');
+  const alert = await creator.raise();
+  const page = await openApp(await server.signUp('Neighbour'), {
+    path: `/app/add-clue/${alert.id}`,
+    place: PIN,
+  });
+  await page.route('**/clues', route => route.abort());
+  await page.getByLabel('Note').fill('Paw prints');
+  await Promise.all([
+    page.waitForRequest('**/clues'),
+    button(page, 'Save').click(),
+  ]);
+
+  await page.goto(path);
+  const confirm = button(page.getByRole('dialog'), 'Sign out');
+  await button(page, 'Sign out').click();
+  await confirm.click();
+  await expect(page.getByText('have not been sent yet')).toBeVisible();
+
+  await page.unrouteAll();
+  await confirm.click();
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+  expect((await creator.get(`/alerts/${alert.id}`)).clues).toMatchObject([
+    {note: 'Paw prints'},
+  ]);
 });
