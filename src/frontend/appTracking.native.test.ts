@@ -1,8 +1,6 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {createInterface} from 'node:readline';
 import axios from 'axios';
 import {fixAt, PIN} from '../common/testing/walks';
+import {spawnServer} from './testing/spawnServer';
 
 // The app's own modules, from the entry point's import down, against the real
 // server. Only the native halves of the Expo libraries are stand-ins.
@@ -85,25 +83,11 @@ function deliver(...fixes) {
 }
 
 beforeAll(async () => {
-  server = spawn(process.execPath, ['--import', 'tsx', 'src/backend/cli.ts'], {
-    env: {
-      PATH: process.env.PATH,
-      PORT: '0',
-      DATA_DIR: ':memory:',
-      LOG_LEVEL: 'error',
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  for await (const line of createInterface({input: server.stdout})) {
-    mockDevice.serverUrl = line.match(/http:\/\/[\w.]+:\d+/)?.[0];
-    if (mockDevice.serverUrl) break;
-  }
+  server = await spawnServer();
+  mockDevice.serverUrl = server.url;
 });
 
-afterAll(async () => {
-  server.kill();
-  await once(server, 'exit');
-});
+afterAll(() => server.close());
 
 beforeEach(async () => {
   // In the background, timers do not run.
