@@ -10,9 +10,13 @@ export function isRace(error: unknown): boolean {
   return RACES.includes(codeOf(error));
 }
 
+export function isSqliteLocked(error: unknown): boolean {
+  return codeOf(error).startsWith('SQLITE_BUSY');
+}
+
 const SQLITE_OUTAGE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN)/;
-/** Classes: connection, rollback, resources, shutdown, system; and locked, read-only. */
-const POSTGRES_OUTAGE = /^((08|40|53|57|58)...|55P03|55000|25006)$/;
+/** Classes: connection, rollback, resources, shutdown, system; and locked, read-only, timed out. */
+const POSTGRES_OUTAGE = /^((08|40|53|57|58)...|55P03|55000|25006|25P03)$/;
 const NETWORK_OUTAGE =
   /^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH)$/;
 /** pg gives these no code. */

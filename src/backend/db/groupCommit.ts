@@ -1,10 +1,16 @@
 import type {Database} from 'better-sqlite3';
+import {SECOND_MS} from '../../common/time';
 import type {Signal} from '../live/signals';
 import type {Engine, Work} from './engine';
+import {isSqliteLocked} from './failures';
 import type {Db} from './tables';
+
+/** While another process holds the write lock. */
+const LOCKED = {retryMs: 20, giveUpMs: 2 * SECOND_MS};
 
 type Job = {
   work: Work<unknown>;
+  askedAt: number;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 };
@@ -19,6 +25,16 @@ export function groupCommits(
   hear: (signal: Signal) => void,
 ): Engine['transact'] {
   const waiting: Job[] = [];
+  const usualWaitMs = database.pragma('busy_timeout', {simple: true});
+
+  /** Fails at once if locked: SQLite's own wait would stop the whole process, reads too. */
+  function begin() {
+    try {
+      database.exec('pragma busy_timeout = 0; begin immediate');
+    } finally {
+      database.exec(`pragma busy_timeout = ${usualWaitMs}`);
+    }
+  }
 
   /** Gives what to do once the group has been committed. */
   async function attempt(job: Job, connection: Db): Promise<() => void> {
@@ -40,7 +56,7 @@ export function groupCommits(
   }
 
   async function commit(jobs: Job[], connection: Db) {
-    database.exec('begin immediate');
+    begin();
     try {
       const outcomes = [];
       for (const job of jobs) outcomes.push(await attempt(job, connection));
@@ -51,19 +67,26 @@ export function groupCommits(
     }
   }
 
+  function retryOrFail(job: Job, error: unknown) {
+    const mayWait = performance.now() - job.askedAt < LOCKED.giveUpMs;
+    if (!mayWait || !isSqliteLocked(error)) return job.reject(error);
+    if (waiting.length === 0) setTimeout(commitWaiting, LOCKED.retryMs);
+    waiting.push(job);
+  }
+
   function commitWaiting() {
     const jobs = waiting.splice(0);
     db.connection()
       .execute(connection => commit(jobs, connection))
       .then(
         outcomes => outcomes.forEach(settle => settle()),
-        error => jobs.forEach(job => job.reject(error)),
+        error => jobs.forEach(job => retryOrFail(job, error)),
       );
   }
 
   return work =>
     new Promise((resolve, reject) => {
       if (waiting.length === 0) setImmediate(commitWaiting);
-      waiting.push({work, resolve, reject});
+      waiting.push({work, askedAt: performance.now(), resolve, reject});
     });
 }

@@ -9,6 +9,26 @@ import type {Tables} from './tables';
 
 const ATTEMPTS = 3;
 const WAIT_MS = 5 * SECOND_MS;
+/** Either end gives up on the other after this, so a frozen one holds no request and no lock. */
+const SILENCE_MS = 15 * SECOND_MS;
+
+/** pg's own `query_timeout` would hand the connection on, perhaps in mid-transaction. */
+function dropSilentConnections(pool: pg.Pool) {
+  const timers = new WeakMap<pg.PoolClient, ReturnType<typeof setTimeout>>();
+  function expectAnswer(client: pg.PoolClient) {
+    const drop = () => void (client as unknown as pg.Client).end();
+    clearTimeout(timers.get(client));
+    timers.set(client, setTimeout(drop, SILENCE_MS));
+  }
+  pool.on('acquire', expectAnswer);
+  pool.on('connect', client =>
+    client.on('drain', () => timers.has(client) && expectAnswer(client)),
+  );
+  pool.on('release', (_error, client) => {
+    clearTimeout(timers.get(client));
+    timers.delete(client);
+  });
+}
 
 export async function openPostgres(
   connectionString: string,
@@ -23,12 +43,14 @@ export async function openPostgres(
     keepAlive: true,
     connectionTimeoutMillis: WAIT_MS,
     lock_timeout: WAIT_MS,
+    idle_in_transaction_session_timeout: SILENCE_MS,
   };
   const stopListening = await listen(settings, hear);
   const pool = new pg.Pool(settings);
   // A lost connection fails its query and is replaced. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
+  dropSilentConnections(pool);
   const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
 
   function attempt<T>(work: Work<T>): Promise<T> {

@@ -1,6 +1,10 @@
+import {join} from 'node:path';
+import {setImmediate} from 'node:timers/promises';
+import Database from 'better-sqlite3';
 import {expect, onTestFinished, test} from 'vitest';
 import {createUser} from '../accounts/users';
 import {createTestDatabase} from '../testing/testDatabase';
+import {SQLITE_FILE} from './sqlite';
 import {openStore} from './store';
 
 test('among parallel writes, one that fails undoes only its own rows and signals', async () => {
@@ -34,3 +38,26 @@ test('among parallel writes, one that fails undoes only its own rows and signals
   ).toEqual([{subject: 'a'}, {subject: 'c'}]);
   await expect.poll(() => heard.sort()).toEqual(['a', 'c']);
 });
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  'a write waits out another process’s lock on SQLite, and reads go on meanwhile',
+  async () => {
+    const database = await createTestDatabase();
+    const store = await openStore(database.env, Date.now);
+    onTestFinished(() => store.close().then(database.drop));
+    const readSubjects = () =>
+      store.db.selectFrom('users').select('subject').execute();
+    const other = new Database(join(database.env.DATA_DIR, SQLITE_FILE));
+    other.exec('begin immediate');
+
+    const writing = store.write(tx =>
+      createUser(tx, {provider: 'google', subject: 'a'}),
+    );
+    await setImmediate();
+    expect(await readSubjects()).toEqual([]);
+    other.close();
+
+    await writing;
+    expect(await readSubjects()).toEqual([{subject: 'a'}]);
+  },
+);

@@ -6,6 +6,7 @@ import Database from 'better-sqlite3';
 import pg from 'pg';
 import {expect, onTestFinished, test} from 'vitest';
 import {SQLITE_FILE} from '../db/sqlite';
+import {queryPostgres} from '../testing/testDatabase';
 import {request} from '../testing/testUser';
 import {startCrowd, startOnEmptyDatabase} from './testing/crowd';
 
@@ -72,10 +73,30 @@ test.skipIf(onPostgres || !hasPrlimit)(
   },
 );
 
-/** A link to PostgreSQL that can be cut. */
+test.runIf(onPostgres)(
+  'PostgreSQL that reports a full disk gives 503, can still be read, and recovers',
+  async () => {
+    const {node, env} = await startOnEmptyDatabase();
+    async function fill() {
+      await queryPostgres(
+        env.DATABASE_URL,
+        `create function no_room() returns trigger language plpgsql
+           as 'begin raise disk_full; end';
+         create trigger no_room before update on alerts execute function no_room()`,
+      );
+      return () =>
+        queryPostgres(env.DATABASE_URL, 'drop function no_room cascade');
+    }
+    await expectToOutlast(node, fill, expectReadable);
+  },
+);
+
+/** A link to PostgreSQL that can be cut, or go silent. */
 async function startLink(databaseUrl) {
   const {host, port} = new pg.Client(databaseUrl);
   const sockets = new Set();
+  let dead = new Set();
+  let isSilent = false;
   const link = createServer(near => {
     const far = connect(port, host);
     for (const [from, to] of [
@@ -83,8 +104,9 @@ async function startLink(databaseUrl) {
       [far, near],
     ]) {
       sockets.add(from);
-      from.pipe(to);
-      from.on('error', () => {}).on('close', () => to.destroy());
+      const isDead = () => isSilent || dead.has(from);
+      from.on('data', data => isDead() || to.write(data));
+      from.on('error', () => {}).on('close', () => isDead() || to.destroy());
     }
   });
   const listen = port => once(link.listen(port, '127.0.0.1'), 'listening');
@@ -100,19 +122,27 @@ async function startLink(databaseUrl) {
       dropAll();
       return () => listen(url.port);
     },
+    /** Neither end is told, and connections from before never work again. */
+    silent() {
+      isSilent = true;
+      return () => {
+        dead = new Set(sockets);
+        isSilent = false;
+      };
+    },
   };
 }
 
-test.runIf(onPostgres)(
-  'PostgreSQL that is down gives 503, and recovers',
-  async () => {
+test.runIf(onPostgres).each(['down', 'silent'])(
+  'PostgreSQL that is %s gives 503, and recovers',
+  async outage => {
     const {node: direct, env, startNode} = await startOnEmptyDatabase();
     await direct.kill();
     const link = await startLink(env.DATABASE_URL);
     const node = await startNode({DATABASE_URL: link.url});
     const health = async () =>
       (await request(node.url, null, 'GET', '/health')).status;
-    await expectToOutlast(node, link.down, async () => {
+    await expectToOutlast(node, link[outage], async () => {
       expect(await health()).toBe(503);
     });
     expect(await health()).toBe(200);
