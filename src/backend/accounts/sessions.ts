@@ -1,5 +1,6 @@
 import type {IncomingHttpHeaders} from 'node:http';
 import plugin from 'fastify-plugin';
+import {compileOnce} from '../db/compileOnce';
 import type {Tx} from '../db/store';
 import type {SessionRow, UserRow} from '../db/tables';
 import {Refusal} from '../http/refusal';
@@ -34,19 +35,22 @@ function tokenOf(headers: IncomingHttpHeaders): string {
   return match?.[1] ?? '';
 }
 
+const selectSignedIn = compileOnce((db, {tokenHash}: {tokenHash: string}) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('expiresAt')
+    .where('tokenHash', '=', tokenHash),
+);
+
 /** Guards the routes of the scope it is registered in, and sets `request.user`. */
 export const requireSession = plugin(async app => {
   app.decorateRequest('user');
   app.decorateRequest('session');
   app.addHook('onRequest', async request => {
     const tokenHash = hashOf(tokenOf(request.headers));
-    const row = await app.store.db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .select('expiresAt')
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
+    const [row] = await selectSignedIn(app.store.db, {tokenHash});
     if (!row || (row.expiresAt ?? Infinity) <= app.store.now()) {
       throw new Refusal('unauthorized', 'Please sign in again.');
     }

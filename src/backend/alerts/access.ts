@@ -1,6 +1,7 @@
 import {sql, type Expression, type SqlBool} from 'kysely';
 import {ENDED_GRACE_MS} from '../../common/limits';
 import {DAY_MS} from '../../common/time';
+import {compileOnce} from '../db/compileOnce';
 import {searchNotFound} from '../db/locks';
 import type {AlertRow, Db} from '../db/tables';
 import {Refusal} from '../http/refusal';
@@ -29,6 +30,16 @@ function isPastGrace({resolvedAt}: AlertRow, now: number): boolean {
   return resolvedAt !== null && now - resolvedAt >= ENDED_GRACE_MS;
 }
 
+const selectUnhidden = compileOnce(
+  (db, {alertId, userId}: {alertId: string; userId: string}) =>
+    db
+      .selectFrom('alerts')
+      .selectAll()
+      .select(isJoinedBy(userId).as('joined'))
+      .where('id', '=', alertId)
+      .where(eb => eb.not(isHiddenBy(userId))),
+);
+
 /** The one test of whether a user may look at a search. Refuses if not. */
 export async function openSearch(
   db: Db,
@@ -36,13 +47,7 @@ export async function openSearch(
   userId: string,
   now: number,
 ): Promise<OpenSearch> {
-  const alert = await db
-    .selectFrom('alerts')
-    .selectAll()
-    .select(isJoinedBy(userId).as('joined'))
-    .where('id', '=', alertId)
-    .where(eb => eb.not(isHiddenBy(userId)))
-    .executeTakeFirst();
+  const [alert] = await selectUnhidden(db, {alertId, userId});
   if (!alert) throw searchNotFound();
   if (alert.status === 'removed') {
     throw new Refusal(

@@ -1,7 +1,7 @@
-import type {Expression} from 'kysely';
 import {Refusal} from '../http/refusal';
+import {compileOnce} from './compileOnce';
 import type {Tx} from './store';
-import type {AlertRow, UserRow} from './tables';
+import type {AlertRow, Db, UserRow} from './tables';
 
 // An update that changes nothing is a row lock that both engines understand.
 // Take a user's before a search's.
@@ -22,17 +22,33 @@ export function searchNotFound(): Refusal {
   return new Refusal('not_found', 'This search is no longer available.');
 }
 
-/** Held by whatever changes a search or its participations. */
-export async function lockAlert(
-  {db}: Tx,
-  id: string | Expression<string>,
-): Promise<AlertRow> {
-  const alert = await db
+function alertLock(db: Db) {
+  return db
     .updateTable('alerts')
     .set(eb => ({seq: eb.ref('seq')}))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll();
+}
+
+/** Held by whatever changes a search or its participations. */
+export async function lockAlert({db}: Tx, id: string): Promise<AlertRow> {
+  const alert = await alertLock(db).where('id', '=', id).executeTakeFirst();
+  if (!alert) throw searchNotFound();
+  return alert;
+}
+
+const lockByParticipation = compileOnce((db, {id}: {id: string}) =>
+  alertLock(db).where(
+    'id',
+    '=',
+    db.selectFrom('participations').select('alertId').where('id', '=', id),
+  ),
+);
+
+export async function lockAlertOfParticipation(
+  {db}: Tx,
+  id: string,
+): Promise<AlertRow> {
+  const [alert] = await lockByParticipation(db, {id});
   if (!alert) throw searchNotFound();
   return alert;
 }

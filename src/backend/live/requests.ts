@@ -2,9 +2,11 @@ import * as v from 'valibot';
 import {LiveRequest} from '../../common/schemas/live';
 import {Refusal} from '../http/refusal';
 import type {Connection} from './connection';
+import {toFrame} from './frame';
 import type {Hub} from './hub';
 
 const Frame = v.pipe(v.string(), v.parseJson(), LiveRequest);
+const PONG = toFrame([{type: 'pong'}]);
 
 /** Acts on one frame from a client. */
 export async function answer(
@@ -17,7 +19,7 @@ export async function answer(
     const message = 'The message could not be read.';
     return connection.send({type: 'error', code: 'invalid_request', message});
   }
-  if (request.type === 'ping') return connection.send({type: 'pong'});
+  if (request.type === 'ping') return connection.write(PONG);
   const {alertId} = request;
   if (request.type === 'unsubscribe') {
     return hub.unsubscribe(connection, alertId);

@@ -6,8 +6,9 @@ import {
   type Origin,
   type TrailPatch,
 } from '../../common/wire/patches';
+import {compileOnce} from '../db/compileOnce';
 import type {Tx} from '../db/store';
-import type {AlertRow, Db, ParticipationRow} from '../db/tables';
+import type {AlertRow, Db, ParticipationRow, Tables} from '../db/tables';
 
 type StoredFix = [at: number, lat: number, lon: number, accuracyM: number];
 
@@ -19,6 +20,19 @@ export function originOf(alert: AlertRow): Origin {
   return {lat: alert.originLat, lon: alert.originLon, at: alert.createdAt};
 }
 
+type LogRow = Tables['trackLog'];
+
+const advanceSeq = compileOnce((db, {alertId, seq}: LogRow) =>
+  db.updateTable('alerts').set({seq}).where('id', '=', alertId),
+);
+
+const insertRow = compileOnce(
+  (db, {alertId, seq, participationId, userId, fixes, lastAt, patch}: LogRow) =>
+    db
+      .insertInto('trackLog')
+      .values({alertId, seq, participationId, userId, fixes, lastAt, patch}),
+);
+
 /** Under the search's lock, so that `seq` follows commit order and a reader skips nothing. */
 export async function appendToLog(
   {db, publish}: Tx,
@@ -27,31 +41,19 @@ export async function appendToLog(
   fixes: Fix[],
   patch: TrailPatch,
 ): Promise<void> {
-  const seq = alert.seq + 1;
-  await db
-    .updateTable('alerts')
-    .set({seq})
-    .where('id', '=', alert.id)
-    .execute();
-  await db
-    .insertInto('trackLog')
-    .values({
-      alertId: alert.id,
-      seq,
-      participationId: participation.id,
-      userId: participation.userId,
-      fixes: JSON.stringify(
-        fixes.map((fix): StoredFix => [
-          fix.at,
-          fix.lat,
-          fix.lon,
-          fix.accuracyM,
-        ]),
-      ),
-      lastAt: fixes.at(-1)!.at,
-      patch: packPatches([patch], originOf(alert)),
-    })
-    .execute();
+  const row = {
+    alertId: alert.id,
+    seq: alert.seq + 1,
+    participationId: participation.id,
+    userId: participation.userId,
+    fixes: JSON.stringify(
+      fixes.map((fix): StoredFix => [fix.at, fix.lat, fix.lon, fix.accuracyM]),
+    ),
+    lastAt: fixes.at(-1)!.at,
+    patch: packPatches([patch], originOf(alert)),
+  };
+  await advanceSeq(db, row);
+  await insertRow(db, row);
   publish({type: 'track', alertId: alert.id});
 }
 
@@ -73,6 +75,20 @@ export async function readFixes(
     .sort((a, b) => a.at - b.at);
 }
 
+const selectEntries = compileOnce(
+  (
+    db,
+    {alertId, after, upTo}: {alertId: string; after: number; upTo: number},
+  ) =>
+    db
+      .selectFrom('trackLog')
+      .select(['seq', 'userId', 'patch'])
+      .where('alertId', '=', alertId)
+      .where('seq', '>', after)
+      .where('seq', '<=', upTo)
+      .orderBy('seq'),
+);
+
 /** The entries with `after < seq <= upTo`. */
 export function readLog(
   db: Db,
@@ -80,14 +96,7 @@ export function readLog(
   after: number,
   upTo = MAX_SEQ,
 ): Promise<LogEntry[]> {
-  return db
-    .selectFrom('trackLog')
-    .select(['seq', 'userId', 'patch'])
-    .where('alertId', '=', alertId)
-    .where('seq', '>', after)
-    .where('seq', '<=', upTo)
-    .orderBy('seq')
-    .execute();
+  return selectEntries(db, {alertId, after, upTo});
 }
 
 /** One packed patch for each participation, with the effect of all these entries. */

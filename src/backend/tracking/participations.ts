@@ -6,6 +6,7 @@ import {
   LEFT_AFTER_MS,
   presenceAt,
 } from '../../common/tracking/presence';
+import {compileOnce} from '../db/compileOnce';
 import type {Tx} from '../db/store';
 import type {AlertRow, Db, ParticipationRow} from '../db/tables';
 
@@ -73,15 +74,15 @@ export async function readParticipationEvents(
   }));
 }
 
-export function findParticipation(
+const selectById = compileOnce((db, {id}: {id: string}) =>
+  db.selectFrom('participations').selectAll().where('id', '=', id),
+);
+
+export async function findParticipation(
   db: Db,
   id: string,
 ): Promise<ParticipationRow | undefined> {
-  return db
-    .selectFrom('participations')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  return (await selectById(db, {id}))[0];
 }
 
 /** Each time that this user has joined this search. */
@@ -111,6 +112,29 @@ export function judge(
   return {state, dueAt};
 }
 
+const CHANGING = [
+  'leftAt',
+  'lastLat',
+  'lastLon',
+  'lastFixAt',
+  'lastMoveAt',
+  'state',
+  'isOutside',
+  'pointCount',
+  'trace',
+  'dueAt',
+] as const;
+export type ParticipationChanges = Partial<
+  Pick<ParticipationRow, (typeof CHANGING)[number]>
+>;
+
+const save = compileOnce((db, row: ParticipationRow) =>
+  db
+    .updateTable('participations')
+    .set(Object.fromEntries(CHANGING.map(column => [column, row[column]])))
+    .where('id', '=', row.id),
+);
+
 /**
  * Saves changes and the state that follows from them, under the search's lock.
  * Watchers are told only of what they cannot work out from the track.
@@ -119,15 +143,11 @@ export async function updateParticipation(
   tx: Tx,
   alert: AlertRow,
   before: ParticipationRow,
-  changes: Partial<ParticipationRow>,
+  changes: ParticipationChanges,
 ): Promise<ParticipationRow> {
   const verdict = judge({...before, ...changes}, alert, tx.now);
   const after = {...before, ...changes, ...verdict};
-  await tx.db
-    .updateTable('participations')
-    .set({...changes, ...verdict})
-    .where('id', '=', before.id)
-    .execute();
+  await save(tx.db, after);
   const {alertId, id: participationId, userId} = before;
   const hasLeft = after.leftAt !== before.leftAt;
   if (

@@ -1,22 +1,21 @@
-import {sql} from 'kysely';
 import type {TrackReceipt, TrackUpload} from '../../common/schemas/tracking';
 import {isUsable} from '../../common/tracking/fix';
 import {isInTrackedArea} from '../../common/zone';
 import {acceptsRecord, searchEnded} from '../alerts/access';
-import {lockAlert} from '../db/locks';
+import {lockAlertOfParticipation} from '../db/locks';
 import type {Tx} from '../db/store';
-import type {ParticipationRow} from '../db/tables';
 import {Refusal} from '../http/refusal';
 import {extendTrack} from './extend';
 import {notJoined, notYours} from './leave';
 import {appendToLog} from './log';
-import {findParticipation, updateParticipation} from './participations';
+import {
+  findParticipation,
+  updateParticipation,
+  type ParticipationChanges,
+} from './participations';
 
 async function lockOwnParticipation(tx: Tx, id: string, userId: string) {
-  const alert = await lockAlert(
-    tx,
-    sql<string>`(select "alertId" from participations where id = ${id})`,
-  );
+  const alert = await lockAlertOfParticipation(tx, id);
   const participation = await findParticipation(tx.db, id);
   if (participation?.alertId !== alert.id) throw notJoined();
   if (participation.userId !== userId) throw notYours();
@@ -53,7 +52,7 @@ export async function storePoints(
     .sort((a, b) => a.at - b.at);
   const inside = usable.filter(fix => isInTrackedArea(alert, fix));
 
-  const changes: Partial<ParticipationRow> = {};
+  const changes: ParticipationChanges = {};
   // Of a fix outside the area, only its time and that it was outside are kept.
   const newest = usable.at(-1);
   if (newest && newest.at >= participation.lastFixAt) {
