@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type {FastifyReply} from 'fastify';
 import plugin from 'fastify-plugin';
+import helmet from 'helmet';
 import {SERVER_TIME_HEADER} from '../../common/schemas/serverInfo';
 import type {Config} from '../config';
 
@@ -25,7 +25,8 @@ export const headers = plugin(async app => {
   const {config} = app;
   const loadable = ["'self'", 'data:', 'blob:', ...mapSources(config)];
 
-  await app.register(helmet, {
+  // Not Fastify's plugin for it, which parses these options again for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade every request to HTTPS, which a hotspot lacks.
       useDefaults: false,
@@ -57,6 +58,9 @@ export const headers = plugin(async app => {
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, () => done()),
+  );
   // Any origin may call: there are no cookies, so a page has only the token it was given.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
