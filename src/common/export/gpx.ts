@@ -1,6 +1,7 @@
 import {XMLBuilder} from 'fast-xml-parser';
 import type {LatLon} from '../geo';
 import {toIso} from '../time';
+import type {TrailPoint} from '../tracking/trace';
 import {peopleOf, runsOf, type SearchRecord} from './record';
 
 /** XML cannot hold these, not even escaped. */
@@ -18,6 +19,12 @@ function toXml(elements: object): string {
 function placed({lat, lon}: LatLon) {
   const lonText = lon.toFixed(8).replace(/^180/, '-180');
   return {'@_lat': lat.toFixed(8), '@_lon': lonText};
+}
+
+/** Only numbers and a time, which need no escaping. The builder is slow at this volume. */
+function trackPoint(point: TrailPoint): string {
+  const {'@_lat': lat, '@_lon': lon} = placed(point);
+  return `<trkpt lat="${lat}" lon="${lon}"><time>${toIso(point.at)}</time></trkpt>`;
 }
 
 /** GPX 1.1, in pieces: the pin and the clues as waypoints, then a track for each person. */
@@ -44,10 +51,10 @@ export function* writeGpx(record: SearchRecord): Generator<string> {
     ],
   });
   for (const {name, trails} of peopleOf(record)) {
-    const trkseg = trails.flatMap(runsOf).map(run => ({
-      trkpt: run.map(point => ({...placed(point), time: toIso(point.at)})),
-    }));
-    yield toXml({trk: {name, trkseg}});
+    const segments = trails
+      .flatMap(runsOf)
+      .map(run => `<trkseg>${run.map(trackPoint).join('')}</trkseg>`);
+    yield `<trk>${toXml({name})}${segments.join('')}</trk>\n`;
   }
   yield '</gpx>\n';
 }
