@@ -1,3 +1,4 @@
+import {compileOnce} from '../db/compileOnce';
 import type {Db} from '../db/tables';
 
 /** Someone looking at a search, and the blocks that limit what they see. */
@@ -11,6 +12,17 @@ export function plainViewer(id: string): Viewer {
   return {id, blocked: new Set(), blockedBy: new Set()};
 }
 
+function selectBlocks(db: Db, userIds: string[]) {
+  return db
+    .selectFrom('blocks')
+    .select(['blockerId', 'blockedId'])
+    .where(eb => eb('blockerId', 'in', userIds).or('blockedId', 'in', userIds));
+}
+
+const selectBlocksOfOne = compileOnce((db, {userId}: {userId: string}) =>
+  selectBlocks(db, [userId]),
+);
+
 /** Both sides of every block that involves one of these users, knowing only those blocks. */
 export async function readBlockedViewers(
   db: Db,
@@ -18,11 +30,9 @@ export async function readBlockedViewers(
 ): Promise<Map<string, Viewer>> {
   const viewers = new Map<string, Viewer>();
   if (userIds.length === 0) return viewers;
-  const blocks = await db
-    .selectFrom('blocks')
-    .select(['blockerId', 'blockedId'])
-    .where(eb => eb('blockerId', 'in', userIds).or('blockedId', 'in', userIds))
-    .execute();
+  const blocks = await (userIds.length === 1
+    ? selectBlocksOfOne(db, {userId: userIds[0]!})
+    : selectBlocks(db, userIds).execute());
   const viewerOf = (id: string) => {
     if (!viewers.has(id)) viewers.set(id, plainViewer(id));
     return viewers.get(id)!;

@@ -18,16 +18,19 @@ function selectClues(db: Db) {
     .select(['creatorId', 'displayName', 'users.contact']);
 }
 
-function presentClue(row: ClueDetails, viewer: Viewer): Clue {
-  const {creatorId, displayName, contact, ...clue} = row;
-  return {
-    ...clue,
+/** Gives the clue as each viewer sees it. All but the alert's creator share one. */
+function presentClue(row: ClueDetails): (viewer: Viewer) => Clue {
+  const {creatorId, displayName, contact, ...fields} = row;
+  const clue = {
+    ...fields,
     authorName: displayName ?? 'Deleted user',
-    createdAt: toIso(clue.createdAt),
-    removed: Boolean(clue.removed),
-    ...(viewer.id === creatorId && {
-      authorContact: mayLearnOf(viewer, clue.authorId ?? '') ? contact : null,
-    }),
+    createdAt: toIso(fields.createdAt),
+    removed: Boolean(fields.removed),
+  };
+  return viewer => {
+    if (viewer.id !== creatorId) return clue;
+    const mayContact = mayLearnOf(viewer, clue.authorId ?? '');
+    return {...clue, authorContact: mayContact ? contact : null};
   };
 }
 
@@ -40,7 +43,7 @@ export async function readOwnClue(
   const row = await selectClues(db)
     .where('clues.id', '=', id)
     .executeTakeFirstOrThrow();
-  return presentClue(row, author);
+  return presentClue(row)(author);
 }
 
 /** Reads a search's clues, or one of them, once. Gives what each viewer sees of them. */
@@ -60,14 +63,19 @@ export async function readClues(
     .where('targetType', '=', 'clue')
     .select(['reporterId', 'targetId'])
     .execute();
-  const reported = new Set(reports.map(r => `${r.reporterId} ${r.targetId}`));
+  const reported = new Map<string, Set<string>>();
+  for (const {reporterId, targetId} of reports) {
+    const own = reported.get(reporterId) ?? new Set();
+    reported.set(reporterId, own.add(targetId));
+  }
+  const presenters = rows.map(presentClue);
 
   return viewer =>
-    rows
+    presenters
+      .map(present => present(viewer))
       .filter(
         ({id, authorId}) =>
-          !reported.has(`${viewer.id} ${id}`) &&
+          !reported.get(viewer.id)?.has(id) &&
           !viewer.blocked.has(authorId ?? ''),
-      )
-      .map(row => presentClue(row, viewer));
+      );
 }

@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {DAY_MS, toIso} from '../../common/time';
 import {unpackPatches} from '../../common/wire/patches';
 import {startScene, startWalker} from '../testing/scene';
-import {PAGE} from './history';
+import {PAGE, pageEnd} from './history';
 import {storePoints} from './upload';
 
 const pageAfter = (user, path, {epoch, seq} = {epoch: '', seq: 0}) =>
@@ -101,3 +101,15 @@ test.each([
     );
   },
 );
+
+test('readers of a growing log share every page but a short last one', () => {
+  const pagesOf = head => {
+    const ends = [0];
+    while (ends.at(-1) < head) ends.push(pageEnd(ends.at(-1), head));
+    return ends.slice(1);
+  };
+  expect(pagesOf(480)).toEqual([480]);
+  expect(pagesOf(16_000)).toEqual([8000, 16_000]);
+  expect(pagesOf(21_260)).toEqual([8000, 16_000, 21_250, 21_260]);
+  expect(pagesOf(21_490)).toEqual([8000, 16_000, 21_250, 21_490]);
+});

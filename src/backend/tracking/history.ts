@@ -8,9 +8,20 @@ import {originOf, packEntries, readLog} from './log';
 
 /** A page ends at a multiple of `entries`, so that readers who start apart soon ask for the same ones. */
 export const PAGE = {entries: 8000, characters: 250_000} as const;
+/** The last page changes with every upload, so all but this much of it is a page of its own. */
+const TAIL_ENTRIES = 250;
 const CACHE_BYTES = 32 * 1024 * 1024;
 
 type PageRequest = OpenSearch & {epoch: string; after: number; upTo: number};
+
+const roundDown = (seq: number, step: number) => seq - (seq % step);
+
+/** The last `seq` of the page that follows `after`. */
+export function pageEnd(after: number, head: number): number {
+  const fullEnd = roundDown(after, PAGE.entries) + PAGE.entries;
+  if (fullEnd <= head) return fullEnd;
+  return head - after > 2 * TAIL_ENTRIES ? roundDown(head, TAIL_ENTRIES) : head;
+}
 
 async function readPage(
   db: Db,
@@ -55,10 +66,9 @@ export function createHistory(db: Db) {
   ): Promise<SharedJson> => {
     const {id, seq: head} = search.alert;
     const after = cursor.epoch === epoch ? Math.min(cursor.seq ?? 0, head) : 0;
-    const pageOf = (seq: number) => Math.floor(seq / PAGE.entries);
-    const upTo = Math.min(head, (pageOf(after) + 1) * PAGE.entries);
+    const upTo = pageEnd(after, head);
     // An early page's `head` only tells the reader to go on, so it may lag by a page.
-    const headKey = upTo === head ? 'last' : pageOf(head);
+    const headKey = upTo === head ? 'last' : roundDown(head, PAGE.entries);
     const hidden = [...search.viewer.blockedBy].sort();
     const key = [id, epoch, after, upTo, headKey, hidden].join(' ');
     return pages.forceFetch(key, {context: {...search, epoch, after, upTo}});
