@@ -1,22 +1,11 @@
 import {test as base, expect} from '@playwright/test';
 import {startTestServer} from '../../src/backend/testing/testServer';
-import {createMemoryStore, writeStored} from '../../src/frontend/sync/storage';
+import {signedInStorage} from './signedInStorage';
 
 export {expect};
 
 export const PHONE = {width: 360, height: 740};
 export const TABLET = {width: 1180, height: 820};
-
-/** What a browser holds once this user has signed in. */
-function signedInStorage(origin, user) {
-  const saved = createMemoryStore();
-  writeStored(saved, 'user', user.id);
-  const localStorage = [
-    {name: 'session-token', value: user.token},
-    {name: 'community-search\\signed-in-user', value: saved.getString('user')},
-  ];
-  return {cookies: [], origins: [{origin, localStorage}]};
-}
 
 export const test = base.extend({
   /** Settings for the server: `test.use({serverEnv: {…}})`. */
