@@ -14,7 +14,13 @@ import {MapCanvas} from '../../../map/MapCanvas';
 import {useCircle} from '../../../map/useCircle';
 import {defineMessages} from '../../../messages';
 import {statusAt} from '../../../tracking/status';
-import {useAlert, useGaps, useLiveMap, useWatched} from '../liveMap';
+import {
+  useAlert,
+  useGaps,
+  useLiveMap,
+  useSummary,
+  useWatched,
+} from '../liveMap';
 import {useOwnPlace} from '../useOwnPlace';
 import {useCamera} from './useCamera';
 import {useTaps} from './useTaps';
@@ -77,13 +83,20 @@ export function SearchMap({insets}: {insets: Insets}): ReactNode {
   );
 }
 
-/** Outside the zone or inside their private circle, a searcher's marker stays behind. */
+/**
+ * A searcher has no marker until the server has their Join. Outside the zone or
+ * inside their private circle, it stays behind.
+ */
 function useHasOwnMarker(alertId: string): boolean {
   const {recorder, clock} = useClient();
-  return useStore(
+  const isPlaced = useSummary(({people}) =>
+    people.some(each => each.isViewer && each.place && each.state !== 'left'),
+  );
+  const isTracked = useStore(
     recorder.store,
     ({recording}) =>
       recording?.alertId === alertId &&
       !['outside', 'private'].includes(statusAt(recording, clock.now())),
   );
+  return isPlaced && isTracked;
 }
