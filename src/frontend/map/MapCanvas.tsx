@@ -23,7 +23,6 @@ import type {MapTap, RendererHandle} from './renderer/contract';
 import {Renderer} from './renderer/Renderer';
 import {ScaleBar} from './ScaleBar';
 import type {Overlay} from './types';
-import {usePulse} from './usePulse';
 
 const MOVE_MS = 450;
 const UNCOVERED: Insets = {top: 0, bottom: 0};
@@ -66,7 +65,6 @@ export function MapCanvas({
   const [camera] = useState(() => createStore<Camera>(() => WORLD));
   const base = useBaseMap();
   const reducesMotion = useReducedMotion();
-  const animated = usePulse(overlays, !isStill && !reducesMotion);
 
   const fitting = (circle: Zone) =>
     cameraFitting(circle, {...size.current, ...insets});
@@ -106,7 +104,8 @@ export function MapCanvas({
             ref={renderer}
             baseStyle={base.style}
             mapboxToken={base.mapboxToken}
-            overlays={animated}
+            overlays={overlays}
+            isPulsing={!isStill && !reducesMotion}
             initialCamera={initialCamera}
             insets={insets}
             label={label}

@@ -46,8 +46,8 @@ export type Layer = Drawing<
   name: string;
   /** Within a level, a layer added later lies on top. */
   level: Level;
-  /** A circle that swells to this radius as it fades, over and over. */
-  pulseRadius?: number;
+  /** While the map is in motion, a circle beats between these paints in place of its own. */
+  pulse?: Record<'from' | 'to', CircleLayerSpecification['paint']>;
 };
 
 /**

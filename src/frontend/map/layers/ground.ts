@@ -1,6 +1,7 @@
 import {METRES_PER_DEGREE} from '../../../common/geo';
 import {GROUND_COLOUR} from '../scene/colours';
 import type {Layer} from '../types';
+import {LINE_LAYOUT} from './trails';
 
 const TILE_PX = 512;
 const MAX_ZOOM = 24;
@@ -17,7 +18,7 @@ export function groundLayer(swathM: number, lat: number): Layer {
     level: 'ground',
     type: 'line',
     filter: ['==', ['get', 'ground'], true],
-    layout: {'line-cap': 'round', 'line-join': 'round'},
+    layout: LINE_LAYOUT,
     paint: {
       'line-color': GROUND_COLOUR,
       'line-width': [

@@ -1,4 +1,5 @@
 import type {ExpressionSpecification} from 'maplibre-gl';
+import {PULSE} from '../pulse';
 import {
   MARKER_COLOURS,
   OUTLINE_COLOUR,
@@ -44,17 +45,18 @@ export function markerLayers({
     ['!=', ['get', 'state'], 'left'],
     is(selectedId),
   ];
+  const halo = (scale: number, opacity: number) => ({
+    'circle-radius': byZoom(scale * markerPx, scale * CLOSE_UP_PX),
+    'circle-opacity': opacity,
+  });
   const pulse: Layer = {
     name: 'pulse',
     level: 'markers',
     type: 'circle',
     filter: isActive,
-    pulseRadius: 3 * markerPx,
-    paint: {
-      'circle-color': MARKER_COLOURS.active,
-      'circle-radius': markerPx,
-      'circle-opacity': 0.45,
-    },
+    pulse: {from: halo(1, PULSE.opacity), to: halo(PULSE.scale, 0)},
+    // With no motion it is a halo, so that the colour is still not the only sign.
+    paint: {'circle-color': MARKER_COLOURS.active, ...halo(2.25, 0.22)},
   };
   const dot: Layer = {
     name: 'dot',

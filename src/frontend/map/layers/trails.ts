@@ -1,4 +1,7 @@
-import type {ExpressionSpecification} from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  LineLayerSpecification,
+} from 'maplibre-gl';
 import {OUTLINE_COLOUR} from '../scene/colours';
 import type {Layer} from '../types';
 
@@ -9,7 +12,11 @@ const LOOKS = {
 /** While someone is selected, the other trails keep this much of their opacity. */
 const DIMMED = 0.4;
 
-const layout = {'line-cap': 'round', 'line-join': 'round'} as const;
+/** From afar a round corner looks no different, and takes several times the triangles. */
+export const LINE_LAYOUT: LineLayerSpecification['layout'] = {
+  'line-cap': 'round',
+  'line-join': ['step', ['zoom'], 'bevel', 15, 'round'],
+};
 
 function widthByZoom(farPx: number, nearPx: number): ExpressionSpecification {
   return ['interpolate', ['linear'], ['zoom'], 13, farPx, 17, nearPx];
@@ -30,7 +37,7 @@ export function trailLayer(
     filter: drawn
       ? ['all', hasColour, ['in', ['get', 'userId'], ['literal', drawn]]]
       : hasColour,
-    layout,
+    layout: LINE_LAYOUT,
     paint: {
       'line-color': ['get', 'colour'],
       'line-opacity': isDimmed ? opacity * DIMMED : opacity,
@@ -46,14 +53,14 @@ export const FOCUS_LAYERS: readonly Layer[] = [
     // A level below the line, or the tip's edge would cut the body's line.
     level: 'recent',
     type: 'line',
-    layout,
+    layout: LINE_LAYOUT,
     paint: {'line-color': OUTLINE_COLOUR, 'line-width': widthByZoom(4.5, 8)},
   },
   {
     name: 'trail',
     level: 'focus',
     type: 'line',
-    layout,
+    layout: LINE_LAYOUT,
     paint: {'line-color': ['get', 'colour'], 'line-width': widthByZoom(2.5, 5)},
   },
 ];

@@ -12,7 +12,6 @@ import {cluesOverlay, pinOverlay} from '../layers/pins';
 import {zoneOverlay} from '../layers/zone';
 import {createScene} from '../scene/createScene';
 import {createSource} from '../scene/source';
-import {usePulse} from '../usePulse';
 import {Renderer} from './Renderer';
 
 // The library's real JavaScript runs here, down to the props of its native views.
@@ -35,7 +34,8 @@ function App({overlays = [], ...props}) {
         ref={createRef()}
         baseStyle={BLANK_STYLE}
         mapboxToken="pk.test"
-        overlays={usePulse(overlays, false)}
+        overlays={overlays}
+        isPulsing={false}
         initialCamera={{...PIN, zoom: 15}}
         insets={{top: 0, bottom: 0}}
         label="Map"
@@ -96,7 +96,7 @@ it('hands over every layer of the app, each under a level of the style', async (
     pinOverlay(PIN),
     cluesOverlay([]),
   ];
-  await mount({overlays});
+  await mount({overlays, isPulsing: true});
 
   const levels = JSON.parse(
     nativeViews(/MapView/)[0].props.styleURL,

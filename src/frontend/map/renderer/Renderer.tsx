@@ -14,6 +14,7 @@ import {ICON_SCALE} from '../icons/scale';
 import {NoMap} from '../NoMap';
 import {layerIds, ORNAMENTS, TAP_REACH, type RendererProps} from './contract';
 import {NativeOverlay} from './NativeOverlay';
+import {usePulse} from './usePulse';
 
 const LOGO_WIDTH = 88;
 const IMAGES = Object.fromEntries(
@@ -51,6 +52,7 @@ function MapboxMap({
   ref,
   baseStyle,
   overlays,
+  isPulsing,
   initialCamera,
   insets,
   label,
@@ -61,6 +63,7 @@ function MapboxMap({
   const camera = useRef<Mapbox.Camera>(null);
   const [firstStop] = useState(() => toStop(initialCamera, 0));
   const styleJson = useMemo(() => JSON.stringify(baseStyle), [baseStyle]);
+  const animated = usePulse(overlays, isPulsing);
   const bottom = insets.bottom + ORNAMENTS.creditBottom;
 
   useImperativeHandle(ref, () => ({
@@ -111,7 +114,7 @@ function MapboxMap({
         maxZoomLevel={MAX_ZOOM}
       />
       <Mapbox.Images images={IMAGES} />
-      {overlays.map(overlay => (
+      {animated.map(overlay => (
         <NativeOverlay key={overlay.id} {...overlay} />
       ))}
     </Mapbox.MapView>

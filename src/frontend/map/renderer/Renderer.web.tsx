@@ -19,6 +19,7 @@ export function Renderer({
   baseStyle,
   mapboxToken,
   overlays,
+  isPulsing,
   initialCamera,
   insets,
   label,
@@ -57,7 +58,10 @@ export function Renderer({
     () => map?.setBase(baseStyle, mapboxToken),
     [map, baseStyle, mapboxToken],
   );
-  useEffect(() => map?.setOverlays(overlays), [map, overlays]);
+  useEffect(
+    () => map?.setOverlays(overlays, isPulsing),
+    [map, overlays, isPulsing],
+  );
   useEffect(
     () =>
       map?.placeCredit(ORNAMENTS.left, insets.bottom + ORNAMENTS.creditBottom),

@@ -29,6 +29,7 @@ export type RendererProps = {
   baseStyle: BaseStyle;
   mapboxToken: string | null;
   overlays: readonly Overlay[];
+  isPulsing: boolean;
   /** Read once. After that only the user and `moveTo` move the camera. */
   initialCamera: Camera;
   insets: Insets;
@@ -41,8 +42,14 @@ export function layerId(overlayId: string, layer: Layer): string {
   return `${overlayId}/${layer.name}`;
 }
 
-export function layerIds(overlays: readonly Overlay[]): string[] {
+/** Of the layers that pulse, or of the others, which are those that take taps. */
+export function layerIds(
+  overlays: readonly Overlay[],
+  {pulsing} = {pulsing: false},
+): string[] {
   return overlays.flatMap(({id, layers}) =>
-    layers.map(layer => layerId(id, layer)),
+    layers
+      .filter(({pulse}) => Boolean(pulse) === pulsing)
+      .map(layer => layerId(id, layer)),
   );
 }

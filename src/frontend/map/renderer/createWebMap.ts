@@ -2,6 +2,7 @@ import {resolveMapboxUrl} from '../base/mapboxUrl';
 import type {BaseStyle} from '../base/style';
 import {MAX_ZOOM, type Camera} from '../camera';
 import {ICON_SCALE} from '../icons/scale';
+import {paintPulses} from '../pulse';
 import type {Overlay} from '../types';
 import {
   layerIds,
@@ -10,6 +11,7 @@ import {
   type RendererProps,
 } from './contract';
 import {drawOverlays, type OverlayDrawing} from './drawOverlays';
+import {drawRipples} from './drawRipples';
 import type {MapKit} from './loadMapLibre';
 
 /** Keeps a long credit out from under the floating buttons. */
@@ -17,7 +19,7 @@ const CREDIT_CLEARANCE = 72;
 
 export type WebMap = RendererHandle & {
   setBase(style: BaseStyle, mapboxToken: string | null): void;
-  setOverlays(overlays: readonly Overlay[]): void;
+  setOverlays(overlays: readonly Overlay[], isPulsing: boolean): void;
   placeCredit(left: number, bottom: number): void;
   remove(): void;
 };
@@ -34,6 +36,7 @@ export function createWebMap(
 ): WebMap | null {
   if (!hasWebGl()) return null;
   let overlays: readonly Overlay[] = [];
+  let pulsing: string[] = [];
   let drawing: OverlayDrawing | null = null;
   let token: string | null = null;
 
@@ -73,6 +76,7 @@ export function createWebMap(
     drawing = drawOverlays(map);
     drawing.update(overlays);
   });
+  drawRipples(map, () => (drawing ? pulsing : []));
   map.on('move', ({originalEvent}) => {
     const {lat, lng} = map.getCenter().wrap();
     onCameraChange({lat, lon: lng, zoom: map.getZoom()}, !!originalEvent);
@@ -103,8 +107,9 @@ export function createWebMap(
       // Validation would refuse a whole Mapbox style for one property that only Mapbox knows.
       map.setStyle(style, {diff: false, validate: false});
     },
-    setOverlays(next) {
-      overlays = next;
+    setOverlays(next, isPulsing) {
+      overlays = isPulsing ? paintPulses(next, 'from') : next;
+      pulsing = isPulsing ? layerIds(next, {pulsing: true}) : [];
       drawing?.update(overlays);
     },
     placeCredit(left, bottom) {

@@ -274,8 +274,6 @@ describe('time windows', () => {
       expect(now).toBe(before[index]),
     );
     expectWalked(map, laneM2(400));
-    expect(map.overlays('markers')[0].layers.some(l => l.pulseRadius)).toBe(
-      false,
-    );
+    expect(map.overlays('markers')[0].layers.some(l => l.pulse)).toBe(false);
   });
 });

@@ -1,0 +1,52 @@
+import type {Point} from 'geojson';
+import type {CircleLayerSpecification, Map as WebMap} from 'maplibre-gl';
+import {PULSE} from '../pulse';
+
+const BEAT_MS = PULSE.swellMs + PULSE.restMs;
+const SWELLING: Keyframe[] = [
+  {transform: `scale(${1 / PULSE.scale})`, opacity: 2 * PULSE.opacity},
+  {transform: 'scale(1)', opacity: 0, offset: PULSE.swellMs / BEAT_MS},
+  {transform: 'scale(1)', opacity: 0},
+];
+
+function createRipple(): HTMLElement {
+  const ripple = document.createElement('div');
+  ripple.dataset.testid = 'ripple';
+  // A ring, since it lies over its marker.
+  ripple.style.cssText = `position: absolute; pointer-events: none; border-radius: 50%;
+    background: radial-gradient(closest-side, transparent 45%, currentColor 75%)`;
+  // One start time keeps them all in step.
+  ripple.animate(SWELLING, {
+    duration: BEAT_MS,
+    iterations: Infinity,
+  }).startTime = 0;
+  return ripple;
+}
+
+/**
+ * Pulses over what the named layers have drawn. The browser's compositor animates
+ * these; a paint transition would redraw the whole map at every frame.
+ */
+export function drawRipples(map: WebMap, layerIds: () => string[]): void {
+  const ripples: HTMLElement[] = [];
+  map.on('render', () => {
+    const layers = layerIds();
+    const circles =
+      layers.length > 0 ? map.queryRenderedFeatures({layers}) : [];
+    for (const spare of ripples.splice(circles.length)) spare.remove();
+    circles.forEach(({geometry, layer}, index) => {
+      const [lon = 0, lat = 0] = (geometry as Point).coordinates;
+      const turns = Math.round((map.getCenter().lng - lon) / 360);
+      const {x, y} = map.project([lon + 360 * turns, lat]);
+      const paint = (layer as CircleLayerSpecification).paint!;
+      const radius = PULSE.scale * Number(paint['circle-radius']);
+      ripples[index] ??= map.getCanvasContainer().appendChild(createRipple());
+      Object.assign(ripples[index].style, {
+        translate: `${x - radius}px ${y - radius}px`,
+        width: `${2 * radius}px`,
+        height: `${2 * radius}px`,
+        color: String(paint['circle-color']),
+      });
+    });
+  });
+}
