@@ -19,6 +19,8 @@ const LINK_KINDS = 4;
 /** Fixes come 5 to 10 s apart, so the difference from this takes one character. */
 const USUAL_STEP_S = 8;
 
+export const LEAST_CHARACTERS_PER_POINT = 3;
+
 const toUnits = (degrees: number) => Math.round(degrees * UNITS_PER_DEGREE);
 const toSeconds = (ms: number) => Math.round(ms / SECOND_MS);
 

@@ -20,6 +20,7 @@ export type HeldTrails = {
   reset(): void;
   /** All that is held, as one patch for each participation. */
   all(): TrailPatch[];
+  pointCount(): number;
   /** Replays what is held, then passes on each change. */
   listen(listener: TrailListener): () => void;
 };
@@ -62,6 +63,8 @@ export function createHeldTrails(): HeldTrails {
       changes.emit('reset');
     },
     all,
+    pointCount: () =>
+      [...bySlot.values()].reduce((sum, {length}) => sum + length, 0),
     listen(listener) {
       const reset = () => listener.reset();
       const apply = (patches: TrailPatch[]) => listener.apply(patches);

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {Search} from '../../../common/schemas/search';
 import {PackOrigin} from '../../../common/schemas/tracking';
 import {
+  LEAST_CHARACTERS_PER_POINT,
   mergePatches,
   type Origin,
   packPatches,
@@ -154,8 +155,12 @@ export function openSearchCache(
       if (isTooLarge) return;
       try {
         writeStored(storage, PICTURE_KEY, {...latest, seq: heldSeq()});
-        if (origin) saveTrails(origin);
-        isTooLarge = !trim(cache, alertId);
+        // Packing what cannot fit would only freeze the screen.
+        const mayFit =
+          trails.pointCount() * LEAST_CHARACTERS_PER_POINT <=
+          CACHE_LIMIT.characters;
+        if (origin && mayFit) saveTrails(origin);
+        isTooLarge = !trim(cache, alertId) || !mayFit;
       } catch {
         // Storage is full, and what room there is belongs to the queue.
         isTooLarge = true;
