@@ -1,10 +1,13 @@
 import type {Point} from 'geojson';
 import type {CircleLayerSpecification, Map as WebMap} from 'maplibre-gl';
+import {toPosition} from '../../../common/trails/trail';
 import {PULSE} from '../pulse';
 
 const BEAT_MS = PULSE.swellMs + PULSE.restMs;
 const SWELLING: Keyframe[] = [
-  {transform: `scale(${1 / PULSE.scale})`, opacity: 2 * PULSE.opacity},
+  // It shows only once it has cleared the marker's white edge.
+  {transform: 'scale(0.5)', opacity: 0},
+  {transform: 'scale(0.67)', opacity: PULSE.opacity, offset: 0.2},
   {transform: 'scale(1)', opacity: 0, offset: PULSE.swellMs / BEAT_MS},
   {transform: 'scale(1)', opacity: 0},
 ];
@@ -14,7 +17,7 @@ function createRipple(): HTMLElement {
   ripple.dataset.testid = 'ripple';
   // A ring, since it lies over its marker.
   ripple.style.cssText = `position: absolute; pointer-events: none; border-radius: 50%;
-    background: radial-gradient(closest-side, transparent 45%, currentColor 75%)`;
+    background: radial-gradient(closest-side, transparent 60%, currentColor 66%)`;
   // One start time keeps them all in step.
   ripple.animate(SWELLING, {
     duration: BEAT_MS,
@@ -36,8 +39,8 @@ export function drawRipples(map: WebMap, layerIds: () => string[]): void {
     for (const spare of ripples.splice(circles.length)) spare.remove();
     circles.forEach(({geometry, layer}, index) => {
       const [lon = 0, lat = 0] = (geometry as Point).coordinates;
-      const turns = Math.round((map.getCenter().lng - lon) / 360);
-      const {x, y} = map.project([lon + 360 * turns, lat]);
+      const nearest = toPosition({lat, lon}, map.getCenter().lng);
+      const {x, y} = map.project(nearest as [number, number]);
       const paint = (layer as CircleLayerSpecification).paint!;
       const radius = PULSE.scale * Number(paint['circle-radius']);
       ripples[index] ??= map.getCanvasContainer().appendChild(createRipple());
