@@ -96,7 +96,7 @@ test('blocking a searcher takes their marker and trail, and leaves their ground'
   await button(page, 'Report or block Troll').click();
   await button(
     page.getByRole('dialog', {name: 'Troll', exact: true}),
-    'Block',
+    'Block Troll',
   ).click();
   await button(
     page.getByRole('dialog', {name: /Block Troll/}),

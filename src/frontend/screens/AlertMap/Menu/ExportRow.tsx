@@ -36,12 +36,14 @@ export function ExportRow({
     async mutationFn() {
       const {data} = await api.get(`/alerts/${alert.id}/export.${format}`, {
         timeout: TIMEOUT_MS,
+        // The file is saved as it came. Only an error is parsed.
+        transformResponse: (text, _headers, status = 0) =>
+          status < 300 ? text : JSON.parse(text),
       });
-      const text = typeof data === 'string' ? data : JSON.stringify(data);
       await saveFile(
         exportFileName(alert.title, format),
         EXPORT_TYPES[format],
-        text,
+        data,
       );
     },
   });

@@ -8,10 +8,11 @@ import {defineMessages} from '../../../messages';
 import {BlockSheet} from '../../Report/BlockSheet';
 import {ReportSheet} from '../../Report/ReportSheet';
 import {ResolveSheet} from '../../Resolve';
-import {useAlert, useLiveMap} from '../liveMap';
+import {useAlert} from '../liveMap';
 import {SheetRows} from '../SheetRows';
 import {ExportRow} from './ExportRow';
 import {MenuRow} from './MenuRow';
+import {ReportAndBlockRows} from './ReportAndBlockRows';
 import {ShareRow} from './ShareRow';
 
 const messages = defineMessages({
@@ -24,14 +25,11 @@ const messages = defineMessages({
   clues: {id: 'menu.clues', defaultMessage: 'Clues'},
   resolve: {id: 'menu.resolve', defaultMessage: 'Resolve'},
   edit: {id: 'menu.edit', defaultMessage: 'Edit alert'},
-  report: {id: 'menu.report', defaultMessage: 'Report'},
-  block: {id: 'menu.block', defaultMessage: 'Block {name}'},
 });
 
 export function Menu(): ReactNode {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
-  const {watch} = useLiveMap();
   const alert = useAlert();
   const {
     id: alertId,
@@ -46,12 +44,6 @@ export function Menu(): ReactNode {
   >(null);
   const close = () => setSheet(null);
 
-  function openMenu() {
-    setSheet('menu');
-    // No event announces a change in the number of phones reached.
-    if (isCreator) void watch.refresh();
-  }
-
   function goTo(screen: 'ClueList' | 'EditSos') {
     close();
     navigation.navigate(screen, {alertId});
@@ -63,7 +55,7 @@ export function Menu(): ReactNode {
         floating
         icon="dots-vertical"
         label={formatMessage(messages.open)}
-        onPress={openMenu}
+        onPress={() => setSheet('menu')}
       />
       <Sheet
         open={sheet === 'menu'}
@@ -99,18 +91,7 @@ export function Menu(): ReactNode {
               <ExportRow alert={alert} format="geojson" />
             </>
           ) : (
-            <>
-              <MenuRow
-                icon="flag-outline"
-                title={formatMessage(messages.report)}
-                onPress={() => setSheet('report')}
-              />
-              <MenuRow
-                icon="account-cancel-outline"
-                title={formatMessage(messages.block, {name})}
-                onPress={() => setSheet('block')}
-              />
-            </>
+            <ReportAndBlockRows name={name} onChoose={setSheet} />
           )}
         </SheetRows>
       </Sheet>
