@@ -1,7 +1,7 @@
 export type LatLon = {lat: number; lon: number};
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 

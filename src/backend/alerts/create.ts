@@ -4,7 +4,7 @@ import type {NewAlert} from '../../common/schemas/alert';
 import {cellOf} from '../db/cells';
 import {lockUser} from '../db/locks';
 import type {Tx} from '../db/store';
-import {Refusal} from '../http/refusal';
+import {idTaken, Refusal} from '../http/refusal';
 import {requireOwnPhoto} from '../media/attach';
 import {notifyNearby} from '../notifications/nearby';
 import {newEpoch} from './epochs';
@@ -23,7 +23,7 @@ export async function createAlert(
     .where('id', '=', id)
     .executeTakeFirst();
   if (existing?.creatorId === creatorId) return id;
-  if (existing) throw new Refusal('id_taken', 'That id is already in use.');
+  if (existing) throw idTaken();
 
   const open = await db
     .selectFrom('alerts')

@@ -10,7 +10,7 @@ import {
 import {lockAlert, lockUser} from '../db/locks';
 import type {Tx} from '../db/store';
 import type {AlertRow} from '../db/tables';
-import {Refusal} from '../http/refusal';
+import {idTaken, Refusal} from '../http/refusal';
 import {requireOwnPhoto} from '../media/attach';
 import {leaveNotice} from '../notifications/notices';
 import {lockClue} from './lockClue';
@@ -54,7 +54,7 @@ export async function addClue(
     .executeTakeFirst();
   if (existing?.authorId === authorId && existing.alertId === alertId)
     return id;
-  if (existing) throw new Refusal('id_taken', 'That id is already in use.');
+  if (existing) throw idTaken();
 
   const createdAt = recordedAt(alert, time, now);
   await requireAccepted(tx, alert, authorId, createdAt);

@@ -1,11 +1,10 @@
 import {sql, type Expression, type SqlBool} from 'kysely';
-import {METRES_PER_DEGREE, type LatLon} from '../../common/geo';
+import {METRES_PER_DEGREE, RADIANS, type LatLon} from '../../common/geo';
 
 // The geographic index: a grid numbered row by row, so that the cells around a
 // place are a few ranges of an ordinary integer index, on either engine.
 const CELLS_PER_DEGREE = 4;
 const COLUMNS = 360 * CELLS_PER_DEGREE;
-const RADIANS = Math.PI / 180;
 
 const rowOf = (lat: number) => Math.floor((lat + 90) * CELLS_PER_DEGREE);
 const columnOf = (lon: number) =>

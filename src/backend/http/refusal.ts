@@ -9,3 +9,8 @@ export class Refusal extends Error {
     super(message);
   }
 }
+
+/** A client's id that already names something of someone else's. */
+export function idTaken(): Refusal {
+  return new Refusal('id_taken', 'That id is already in use.');
+}

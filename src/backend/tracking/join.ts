@@ -11,7 +11,7 @@ import {endingNotice} from '../alerts/ending';
 import {lockAlert, lockUser} from '../db/locks';
 import type {Tx} from '../db/store';
 import type {ParticipationRow} from '../db/tables';
-import {Refusal} from '../http/refusal';
+import {idTaken} from '../http/refusal';
 import {leaveNotice} from '../notifications/notices';
 import {leave} from './leave';
 import {findParticipation, judge, selectOwn} from './participations';
@@ -46,7 +46,7 @@ export async function joinSearch(
     ? await findParticipation(db, id)
     : earlier.find(({state}) => state !== 'left');
   if (repeat?.userId === userId && repeat.alertId === alertId) return repeat;
-  if (repeat) throw new Refusal('id_taken', 'That id is already in use.');
+  if (repeat) throw idTaken();
 
   const joinedAt = recordedAt(alert, at, now);
   const isAccepted = acceptsRecord(alert, joinedAt, now);

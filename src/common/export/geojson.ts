@@ -1,7 +1,8 @@
 import type {Feature, Geometry} from 'geojson';
-import {offsetBy} from '../geo';
+import {wrapLon} from '../geo';
 import {outlineGround} from '../ground/outline';
 import {SWATH_M} from '../ground/swath';
+import {ringAround} from '../ring';
 import type {Clue} from '../schemas/clue';
 import {toIso} from '../time';
 import {trailLengthM, trailOf} from '../trails/trail';
@@ -13,22 +14,15 @@ import {
   type SearchRecord,
 } from './record';
 
-const CIRCLE_SIDES = 128;
-
 function feature(geometry: Geometry, properties: object): Feature {
   return {type: 'Feature', properties, geometry};
 }
 
 function zoneFeature({alert}: SearchRecord): Feature {
   const {title, description, category, status, lat, lon, radiusM} = alert;
-  const circle = Array.from({length: CIRCLE_SIDES + 1}, (_, side) => {
-    const angle = (2 * Math.PI * (side % CIRCLE_SIDES)) / CIRCLE_SIDES;
-    return offsetBy(
-      alert,
-      radiusM * Math.cos(angle),
-      radiusM * Math.sin(angle),
-    );
-  });
+  const circle = ringAround(alert)
+    .reverse()
+    .map(([lon = 0, lat = 0]) => ({lat, lon: wrapLon(lon)}));
   const [first = [], beyond, last = []] = cutAtMeridian(circle);
   const geometry: Geometry = beyond
     ? {

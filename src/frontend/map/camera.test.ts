@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {distanceM} from '../../common/geo';
+import {ringAround} from '../../common/ring';
 import {cameraFitting, metresPerPoint, scaleFor} from './camera';
-import {ringAround} from './layers/shapes';
 
 const zones = fc.record({
   lat: fc.double({min: -75, max: 75, noNaN: true}),

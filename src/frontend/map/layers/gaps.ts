@@ -1,8 +1,9 @@
+import {ringAround} from '../../../common/ring';
 import type {Zone} from '../../../common/zone';
 import {MAP_COLORS} from '../palette';
 import type {Layer, Overlay} from '../types';
 import {ICON_LAYER} from './pins';
-import {feature, fixedData, pointAt, ringAround} from './shapes';
+import {feature, fixedData, pointAt} from './shapes';
 
 const LAYERS: Layer[] = [
   {

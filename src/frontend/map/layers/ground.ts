@@ -1,9 +1,8 @@
-import {METRES_PER_DEGREE} from '../../../common/geo';
+import {metresPerPoint} from '../camera';
 import {GROUND_COLOUR} from '../scene/colours';
 import type {Layer} from '../types';
 import {LINE_LAYOUT} from './trails';
 
-const TILE_PX = 512;
 const MAX_ZOOM = 24;
 
 /**
@@ -11,8 +10,7 @@ const MAX_ZOOM = 24;
  * overlaps do not darken, and lies under the roads, so they stay readable.
  */
 export function groundLayer(swathM: number, lat: number): Layer {
-  const worldM = 360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
-  const pxAtZoom0 = (swathM * TILE_PX) / worldM;
+  const pxAtZoom0 = swathM / metresPerPoint({lat, zoom: 0});
   return {
     name: 'ground',
     level: 'ground',

@@ -1,7 +1,8 @@
+import {ringAround} from '../../../common/ring';
 import type {Zone} from '../../../common/zone';
 import {MAP_COLORS} from '../palette';
 import type {Layer, Overlay} from '../types';
-import {feature, fixedData, ringAround} from './shapes';
+import {feature, fixedData} from './shapes';
 
 const LAYERS: Layer[] = [
   {
