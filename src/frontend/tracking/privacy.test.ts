@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {distanceM} from '../../common/geo';
 import {fixAt, PIN, START} from '../../common/testing/walks';
+import {MINUTE_MS} from '../../common/time';
 import {advanceTrace, Link} from '../../common/tracking/trace';
 import {isPrivacyAChoice, startPrivacy} from './privacy';
 import {applyReading, startRecording} from './recording';
@@ -131,6 +132,26 @@ test.each([
     await phone.walkTo(300);
     expect(phone.sent().length).toBeGreaterThan(10);
     expect(nearestTo(HOME, phone.sent())).toBeGreaterThan(150);
+  },
+);
+
+test.each([
+  [180, 5],
+  [40, 5],
+  [40, 65],
+])(
+  'an app opened at home after %i minutes, to a fix of ± %i m cached there 20 minutes after it closed, does not show the home',
+  async (minutes, accuracyM) => {
+    const {phone: closed, alert} = await startOuting();
+    await closed.join(alert);
+    await closed.report(400, 0);
+    const at = closed.wait(0) + 20 * MINUTE_MS;
+    const phone = await closed.relaunch({afterSeconds: minutes * 60});
+    await phone.report(0, 0, {at, accuracyM});
+    await phone.report(0, 0, {at, accuracyM});
+    await phone.stand(20);
+    expect(phone.sent()).toEqual([]);
+    expect(phone.status()).toBe('private');
   },
 );
 

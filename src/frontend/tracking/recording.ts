@@ -101,6 +101,22 @@ export function withNothingAfter(recording: Recording, now: number): Recording {
   };
 }
 
+/**
+ * Whether a reading dated within a long absence stands alone. The OS greets a reopened
+ * app with a position that it cached, perhaps at home; held-up readings come in a row.
+ */
+function mayBeCached(recording: Recording, {at}: Reading): boolean {
+  const {heardAt, reopenedAt, here} = recording;
+  const mayBeHomeFrom = heardAt + MAY_BE_HOME_AFTER_MS;
+  const followsHere = here && at > here.at && at - here.at <= MAX_STEP.ms;
+  return (
+    reopenedAt >= mayBeHomeFrom &&
+    at > heardAt + MAX_STEP.ms &&
+    at < mayBeHomeFrom &&
+    !followsHere
+  );
+}
+
 function hear(recording: Recording, reading: Reading, now: number): Recording {
   const at = Math.min(reading.at, now);
   const {heardAt, reopenedAt, privacy} = recording;
@@ -152,6 +168,10 @@ export function applyReading(
   now: number,
 ): Step {
   const {joinedAt} = before;
+  if (mayBeCached(before, reading)) {
+    const here = isUsable(reading, joinedAt, now) ? reading : before.here;
+    return {recording: {...before, here}};
+  }
   const {privacy, ...rest} = hear(before, reading, now);
   const heard = {
     ...rest,

@@ -79,6 +79,20 @@ test('readings that were only held up, even for 35 minutes, are all kept and tak
   expect(phone.state().recording.gap).toBeNull();
 });
 
+test('held-up readings that begin after a gap lose only their first, which might have been cached', async () => {
+  const {phone, alert} = await startOuting();
+  await phone.join(alert);
+  await phone.report(0, 0);
+  phone.wait(120);
+  const heldUp = [400, -400, 400, -400].flatMap(eastM => [
+    ...phone.stepsTo(eastM),
+  ]);
+  await phone.recorder.resume();
+  await phone.recorder.accept(heldUp);
+  expect(phone.sent()[1]).toEqual(heldUp[1]);
+  expect(phone.state().recording.distanceM).toBeGreaterThan(2700);
+});
+
 test('join, walk and leave, all offline: the own trail draws at once, and everything arrives later', async () => {
   const {server, phone, alert, points, seen} = await startOuting();
   const redrawn = vi.fn();
