@@ -10,7 +10,7 @@ import {createLiveSocket, type LiveSocket} from './sync/socket';
 import {folderOf, type KeyValueStore, removeAll} from './sync/storage';
 import {type SearchWatch, watchSearch} from './sync/watch/searchWatch';
 import type {LocationSource} from './tracking/locationSource';
-import {createRecorder, type Recorder} from './tracking/recorder';
+import {Recorder} from './tracking/recorder';
 
 export type ClientOptions = {
   serverUrl: string;
@@ -66,7 +66,7 @@ export function createClient(options: ClientOptions): Client {
     now,
     photos,
   });
-  const recorder = createRecorder({
+  const recorder = new Recorder({
     api,
     queue,
     clock,

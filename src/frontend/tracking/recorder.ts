@@ -4,7 +4,6 @@ import type {LatLon} from '../../common/geo';
 import type {Alert} from '../../common/schemas/alert';
 import type {Reading} from '../../common/tracking/fix';
 import type {TrailPoint} from '../../common/tracking/trace';
-import {trailLengthM} from '../../common/trails/trail';
 import type {Zone} from '../../common/zone';
 import {folderOf, type KeyValueStore} from '../sync/storage';
 import {isVague, type Ending, type EndReason} from './ending';
@@ -12,13 +11,8 @@ import {History} from './history';
 import type {LocationSource} from './locationSource';
 import {startPrivacy, withoutCirclesAt} from './privacy';
 import {createRecorderStore, type RecorderStore} from './recorderStore';
-import {
-  applyReading,
-  startRecording,
-  resumeRecording,
-  withNothingAfter,
-  type Recording,
-} from './recording';
+import {startRecording, resumeRecording, type Recording} from './recording';
+import {saveReadings} from './saveReadings';
 import {followSearch, type NewsSources, type SearchNews} from './searchNews';
 import {reminderDue} from './status';
 
@@ -44,8 +38,8 @@ type RecorderParts = NewsSources & {
 };
 
 /**
- * Turns a device's readings into queued fixes, from Join until Leave. Every call
- * starts from what is saved, so that a restart or a second tab carries on from there.
+ * Runs a recording from Join until Leave or the search's end. Every call starts
+ * from what is saved, so that a restart or a second tab carries on from there.
  */
 export class Recorder {
   readonly store: RecorderStore;
@@ -161,31 +155,10 @@ export class Recorder {
   }
 
   private record(from: Recording, readings: readonly Reading[]): void {
-    const {clock, queue} = this.parts;
-    const {alertId, participationId} = from;
-    const leg = this.history.leg(participationId);
-    const pointCount = leg.trail.points.length;
-    const now = clock.now();
-    const inOrder = readings
-      .map(reading => ({...reading, at: clock.correct(reading.at)}))
-      .sort((a, b) => a.at - b.at);
-
-    let recording = withNothingAfter(from, now);
-    for (const reading of inOrder) {
-      const step = applyReading(recording, reading, leg.trace, now);
-      const {circles} = step.recording.privacy;
-      if (circles !== recording.privacy.circles) {
-        this.history.keepPrivate(alertId, circles);
-      }
-      recording = step.recording;
-      if (step.upload) queue.addFix(participationId, step.upload);
-      if (step.upload && step.isOnTrail) leg.add(step.upload);
-    }
-    const distanceM = trailLengthM(leg.trail);
-    const lastMoveAt = leg.trace?.lastMoveAt ?? recording.joinedAt;
-    this.store.save({recording: {...recording, distanceM, lastMoveAt}});
-    const hasGrown = leg.trail.points.length > pointCount;
-    if (hasGrown) this.events.emit('trail', alertId);
+    const parts = {...this.parts, history: this.history};
+    const {recording, hasTrailGrown} = saveReadings(parts, from, readings);
+    this.store.save({recording});
+    if (hasTrailGrown) this.events.emit('trail', recording.alertId);
   }
 
   private noteSilence(): void {
@@ -254,8 +227,4 @@ export class Recorder {
   private saved(): Recording | null {
     return this.store.load().recording;
   }
-}
-
-export function createRecorder(parts: RecorderParts): Recorder {
-  return new Recorder(parts);
 }
