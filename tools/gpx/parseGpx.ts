@@ -5,7 +5,7 @@ import {Lat, Lon} from '../../src/common/schemas/fields';
 import type {Reading} from '../../src/common/tracking/fix';
 
 /** An assumption: the error of a point that states none, and of each unit of `<hdop>`. */
-export const ASSUMED_ACCURACY_M = 5;
+const ASSUMED_ACCURACY_M = 5;
 
 /** Where OpenTracks and Apple Health put a point's accuracy in metres. */
 const ACCURACY_TAGS = ['accuracy_horizontal', 'hAcc'];

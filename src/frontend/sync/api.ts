@@ -5,8 +5,6 @@ import {SERVER_TIME_HEADER} from '../../common/schemas/serverInfo';
 import {SECOND_MS} from '../../common/time';
 import {ApiError} from './apiError';
 
-export {ApiError};
-
 const TIMEOUT_MS = 20 * SECOND_MS;
 /** A Wi-Fi portal's `Retry-After` must not hold the queue long after the phone has left it. */
 const LONGEST_FOREIGN_WAIT_MS = 60 * SECOND_MS;

@@ -4,7 +4,7 @@ import type {Alert} from '../../common/schemas/alert';
 import {Search} from '../../common/schemas/search';
 import type {Participation} from '../../common/schemas/tracking';
 import {MINUTE_MS} from '../../common/time';
-import {ApiError} from '../sync/api';
+import {ApiError} from '../sync/apiError';
 import type {ServerClock} from '../sync/clock';
 import {listenTo} from '../sync/listenTo';
 import {oneAtATime} from '../sync/oneAtATime';
