@@ -31,6 +31,9 @@ export function clueFor(alert, note = 'Paw prints by the creek') {
   return {alertId: alert.id, kind: 'sighting', note, ...PIN};
 }
 
+export const participationsIn = async (user, alert) =>
+  (await user.get(`/alerts/${alert.id}`)).participations;
+
 /** The stored points are these fixes, once each and with their own times. */
 export function expectSameWalk(points, fixes, {withinMs = 2000} = {}) {
   expect(points).toHaveLength(fixes.length);
