@@ -1,8 +1,9 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
+import {shown, signInAsGuest} from './support/forms';
 import {rendered, renderedValues} from './support/map';
-import {button, expect, TABLET, test} from './support/test';
+import {expect, TABLET, test} from './support/test';
 
 test.use({viewport: TABLET});
 
@@ -24,13 +25,9 @@ test('the link that the demo prints opens on its search, with trails on the stre
       if ((link = line.match(/http:\S+/)?.[0])) break;
     }
     await page.goto(link);
-    await button(page, 'Continue as guest').click();
-    await page.getByLabel('Display name').fill('Viewer');
-    await button(page, 'Continue').click();
+    await signInAsGuest(page, 'Viewer');
 
-    await expect(
-      page.getByText('Grey tabby, red collar').filter({visible: true}).first(),
-    ).toBeVisible();
+    await expect(shown(page, 'Grey tabby, red collar').first()).toBeVisible();
     await expect
       .poll(() => renderedValues(page, /\/trail$/, 'userId'))
       .toHaveLength(12);
@@ -38,9 +35,7 @@ test('the link that the demo prints opens on its search, with trails on the stre
     await expect
       .poll(async () => (await rendered(page, /^road-street$/)).length)
       .toBeGreaterThan(20);
-    await expect(
-      page.getByText('© OpenStreetMap').filter({visible: true}),
-    ).toBeVisible();
+    await expect(shown(page, '© OpenStreetMap')).toBeVisible();
   } finally {
     demo.kill();
     await exited;

@@ -1,4 +1,5 @@
 import {PIN} from '../src/common/testing/walks';
+import {signInAsGuest} from './support/forms';
 import {lookAt, rendered} from './support/map';
 import {button, expect, test} from './support/test';
 
@@ -52,9 +53,7 @@ test('over plain HTTP, the security policy blocks nothing that the app needs', a
     },
   });
   expect(await page.evaluate(() => isSecureContext)).toBe(false);
-  await button(page, 'Continue as guest').click();
-  await page.getByLabel('Display name').fill('Ana');
-  await button(page, 'Continue').click();
+  await signInAsGuest(page, 'Ana');
   await expect(button(page, 'Raise SOS')).toBeVisible();
   await expect.poll(() => socket?.isClosed()).toBe(false);
 

@@ -20,6 +20,12 @@ export const goBack = page =>
 export const pinIsPlaced = page =>
   expect(shown(page, 'Tap the map to move the pin.')).toBeVisible();
 
+export async function signInAsGuest(page, name) {
+  await button(page, 'Continue as guest').click();
+  await page.getByLabel('Display name').fill(name);
+  await button(page, 'Continue').click();
+}
+
 export async function fillSos(page, title = 'Beagle named Biscuit') {
   await choose(page, 'Lost Pet');
   await field(page, 'Title').fill(title);
