@@ -14,7 +14,6 @@ export const colors = {
   active: '#1FA83D',
   idle: '#858585',
   walked: '#7B4FE0',
-  walkedTint: '#D8CBF2',
 } as const;
 export type ColorName = keyof typeof colors;
 
@@ -46,6 +45,14 @@ export const textStyles = {
 } as const satisfies Record<string, TextStyle>;
 
 export const pressedStyle = {opacity: 0.6} as const;
+export const pillStyle = {
+  minHeight: size.button,
+  borderRadius: 30,
+  paddingHorizontal: space.medium,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
 export const floatingStyle = {
   boxShadow: '0 2px 6px rgba(0, 0, 0, 0.25)',
 } as const;

@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {colors, pressedStyle, size, space} from '../theme';
+import {colors, pillStyle, pressedStyle, size, space} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -59,16 +59,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    minHeight: size.button,
-    borderRadius: 30,
-    paddingHorizontal: space.medium,
-    paddingVertical: space.small,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.small,
-  },
+  pill: {...pillStyle, paddingVertical: space.small, gap: space.small},
   outlined: {
     borderWidth: 1.5,
     borderColor: colors.outline,

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {colors, pressedStyle, size, space} from '../theme';
+import {colors, pillStyle, pressedStyle, size, space} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -49,15 +49,11 @@ export function Chips<Value>({
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: space.small},
   chip: {
+    ...pillStyle,
     minHeight: size.touch,
     minWidth: size.button,
-    paddingHorizontal: space.medium,
-    borderRadius: 30,
     borderWidth: 1.5,
     borderColor: colors.outline,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: space.tiny,
   },
   chosen: {backgroundColor: colors.action, borderColor: colors.action},

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {TEXT_LENGTH} from '../../common/limits';
 import type {Profile} from '../../common/schemas/account';
 import {defineMessages} from '../messages';
+import {ContactField} from './ContactField';
 import {TextField} from './TextField';
 
 const messages = defineMessages({
@@ -12,7 +13,6 @@ const messages = defineMessages({
     id: 'profile.nameHint',
     defaultMessage: 'Shown beside your alerts, trail and clues.',
   },
-  contact: {id: 'profile.contact', defaultMessage: 'Contact (optional)'},
   contactHint: {
     id: 'profile.contactHint',
     defaultMessage:
@@ -37,14 +37,10 @@ export function ProfileFields({
         autoCapitalize="words"
         autoComplete="name"
       />
-      <TextField
+      <ContactField
         control={control}
         name="contact"
-        label={formatMessage(messages.contact)}
         hint={formatMessage(messages.contactHint)}
-        limit={TEXT_LENGTH.contact.max}
-        autoCapitalize="none"
-        autoCorrect={false}
       />
     </>
   );

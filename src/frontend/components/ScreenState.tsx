@@ -55,6 +55,21 @@ export function ErrorState({
   );
 }
 
+/** In place of what has not arrived: a spinner, or why it failed. */
+export function PendingState({
+  error,
+  onRetry,
+}: {
+  error: {message: string} | null;
+  onRetry(): void;
+}): ReactNode {
+  return error ? (
+    <ErrorState error={error} onRetry={onRetry} />
+  ) : (
+    <LoadingState />
+  );
+}
+
 const styles = StyleSheet.create({
   centre: {
     ...columnStyle,

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {useQueuedClues} from '../hooks/server/clues';
 import {defineMessages} from '../messages';
 import {Banner} from './Banner';
+import {QUEUED_STATE_ICONS} from './clueKinds';
 
 const messages = defineMessages({
   refused: {
@@ -39,7 +40,7 @@ export function UnsentCluesBanner({alertId}: {alertId: string}): ReactNode {
   const count = queued.filter(clue => clue.state === first.state).length;
   return (
     <Banner
-      icon={first.state === 'refused' ? 'alert-circle' : 'cloud-upload-outline'}
+      icon={QUEUED_STATE_ICONS[first.state]}
       message={formatMessage(messages[first.state], {count})}
       action={{
         label: formatMessage(messages.view),

@@ -1,4 +1,6 @@
 import {defineMessages} from '../messages';
+import type {QueuedClue} from '../sync/queue/clueLane';
+import type {IconName} from './Icon';
 
 export {CLUE_GLYPHS as CLUE_ICONS} from '../map/palette';
 
@@ -8,6 +10,12 @@ export const clueKindNames = defineMessages({
   found: {id: 'clueKind.found', defaultMessage: 'Found'},
   comment: {id: 'clueKind.comment', defaultMessage: 'Comment'},
 });
+
+export const QUEUED_STATE_ICONS: Record<QueuedClue['state'], IconName> = {
+  waiting: 'cloud-upload-outline',
+  sendingPhoto: 'cloud-upload-outline',
+  refused: 'alert-circle',
+};
 
 /** For the user's own clues that the server does not yet have in full. */
 export const queuedStateNames = defineMessages({

@@ -49,6 +49,9 @@ export function useSearchWatch(alertId: string): SearchWatch {
   );
 }
 
-export function useSearch(alertId: string): SearchState {
-  return useStore(useSearchWatch(alertId).store);
+export function useSearch(
+  alertId: string,
+): SearchState & Pick<SearchWatch, 'refresh'> {
+  const {store, refresh} = useSearchWatch(alertId);
+  return {...useStore(store), refresh};
 }

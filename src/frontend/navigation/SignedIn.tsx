@@ -1,7 +1,7 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {NavigationContainer} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {ErrorState, LoadingState} from '../components/ScreenState';
+import {PendingState} from '../components/ScreenState';
 import {TrackingNotices} from '../components/TrackingNotices';
 import {useAccountQuery} from '../hooks/server/account';
 import {useAreaQuery} from '../hooks/server/area';
@@ -21,11 +21,7 @@ export function SignedIn(): ReactNode {
   useAreaQuery();
 
   if (!account.data) {
-    return account.error ? (
-      <ErrorState error={account.error} onRetry={account.refetch} />
-    ) : (
-      <LoadingState />
-    );
+    return <PendingState error={account.error} onRetry={account.refetch} />;
   }
   if (!account.data.displayName) return <WelcomeScreen />;
   return (

@@ -14,8 +14,6 @@ export function useNotifyPermission(): PermissionState {
   const {data: permission, refetch} = useQuery({
     queryKey: ['notify-permission'],
     queryFn: notifier.permission,
-    networkMode: 'always',
-    staleTime: 0,
   });
   async function ask() {
     await appPush.register();

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
-import {ErrorState, LoadingState} from '../../components/ScreenState';
-import {useSearch, useSearchWatch} from '../../hooks/useSearch';
+import {PendingState} from '../../components/ScreenState';
+import {useSearch} from '../../hooks/useSearch';
 import type {ScreenProps} from '../../navigation/routes';
 import {ClueForm} from './ClueForm';
 
@@ -9,18 +9,12 @@ export function AddClueScreen({
   navigation,
 }: ScreenProps<'AddClue'>): ReactNode {
   const {alertId} = route.params;
-  const {refresh} = useSearchWatch(alertId);
-  const {search, error} = useSearch(alertId);
+  const {search, error, refresh} = useSearch(alertId);
   // The form outlives its search, so that a deletion does not wipe what was typed.
   const [lastSeen, setLastSeen] = useState(search?.alert);
   if (search && search.alert !== lastSeen) setLastSeen(search.alert);
 
-  if (!lastSeen)
-    return error ? (
-      <ErrorState error={error} onRetry={refresh} />
-    ) : (
-      <LoadingState />
-    );
+  if (!lastSeen) return <PendingState error={error} onRetry={refresh} />;
   return (
     <ClueForm
       alert={lastSeen}

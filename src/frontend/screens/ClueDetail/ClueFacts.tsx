@@ -6,6 +6,7 @@ import {Banner} from '../../components/Banner';
 import {
   CLUE_ICONS,
   clueKindNames,
+  QUEUED_STATE_ICONS,
   queuedStateNames,
 } from '../../components/clueKinds';
 import {Contact} from '../../components/Contact';
@@ -39,9 +40,7 @@ export function ClueFacts({clue, isOwn}: Props): ReactNode {
     <>
       {queued && (
         <Banner
-          icon={
-            queued.state === 'refused' ? 'alert-circle' : 'cloud-upload-outline'
-          }
+          icon={QUEUED_STATE_ICONS[queued.state]}
           message={intl.formatMessage(queuedStateNames[queued.state], {
             reason: queued.reason,
           })}

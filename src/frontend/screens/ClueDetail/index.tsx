@@ -2,14 +2,10 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {DockedScreen} from '../../components/DockedScreen';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '../../components/ScreenState';
+import {EmptyState, PendingState} from '../../components/ScreenState';
 import {useClient} from '../../contexts/ClientContext';
 import {useUnsentClues, useVisibleClues} from '../../hooks/server/clues';
-import {useSearch, useSearchWatch} from '../../hooks/useSearch';
+import {useSearch} from '../../hooks/useSearch';
 import {defineMessages} from '../../messages';
 import type {ScreenProps} from '../../navigation/routes';
 import {ClueActions} from './ClueActions';
@@ -32,8 +28,7 @@ export function ClueDetailScreen({
   const {formatMessage} = useIntl();
   const {queue, userId} = useClient();
   const {alertId, clueId} = route.params;
-  const {refresh} = useSearchWatch(alertId);
-  const {search, error} = useSearch(alertId);
+  const {search, error, refresh} = useSearch(alertId);
   // A refused clue is readable even when its search is gone.
   const clue = [...useVisibleClues(alertId), ...useUnsentClues()].find(
     ({id}) => id === clueId,
@@ -41,8 +36,8 @@ export function ClueDetailScreen({
   const leave = () => navigation.isFocused() && navigation.goBack();
 
   if (!clue) {
-    if (error) return <ErrorState error={error} onRetry={refresh} />;
-    if (!search) return <LoadingState />;
+    if (error || !search)
+      return <PendingState error={error} onRetry={refresh} />;
     return (
       <EmptyState
         icon="eye-off"

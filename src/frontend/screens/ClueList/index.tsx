@@ -4,13 +4,9 @@ import {FlatList} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from '../../components/Banner';
 import {ClueRow} from '../../components/ClueRow';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '../../components/ScreenState';
+import {EmptyState, PendingState} from '../../components/ScreenState';
 import {useVisibleClues} from '../../hooks/server/clues';
-import {useSearch, useSearchWatch} from '../../hooks/useSearch';
+import {useSearch} from '../../hooks/useSearch';
 import {defineMessages} from '../../messages';
 import type {ScreenProps} from '../../navigation/routes';
 import {columnStyle} from '../../theme';
@@ -31,15 +27,9 @@ export function ClueListScreen({route}: ScreenProps<'ClueList'>): ReactNode {
   const {formatMessage} = useIntl();
   const {bottom} = useSafeAreaInsets();
   const {alertId} = route.params;
-  const {refresh} = useSearchWatch(alertId);
-  const {search, error} = useSearch(alertId);
+  const {search, error, refresh} = useSearch(alertId);
   const clues = useVisibleClues(alertId);
-  if (!search)
-    return error ? (
-      <ErrorState error={error} onRetry={refresh} />
-    ) : (
-      <LoadingState />
-    );
+  if (!search) return <PendingState error={error} onRetry={refresh} />;
 
   return (
     <>

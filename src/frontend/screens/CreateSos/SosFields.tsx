@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {TEXT_LENGTH, ZONE_RADIUS_M} from '../../../common/limits';
 import {CATEGORIES} from '../../../common/schemas/alert';
 import {CATEGORY_ICONS, categoryNames} from '../../components/categories';
+import {ContactField} from '../../components/ContactField';
 import {ChoiceField} from '../../components/form/ChoiceField';
 import {PhotoField} from '../../components/form/PhotoField';
 import {PlaceField} from '../../components/form/PlaceField';
@@ -28,7 +29,6 @@ const messages = defineMessages({
     id: 'sos.descriptionHint',
     defaultMessage: 'What to look for, and what to do.',
   },
-  contact: {id: 'sos.contact', defaultMessage: 'Contact (optional)'},
   contactHint: {
     id: 'sos.contactHint',
     defaultMessage: 'A phone number or handle.',
@@ -88,14 +88,10 @@ export function SosFields({control, hasEnded}: Props): ReactNode {
         multiline
       />
       <PhotoField control={control} name="photo" />
-      <TextField
+      <ContactField
         control={control}
         name="contact"
-        label={formatMessage(messages.contact)}
         hint={formatMessage(messages.contactHint)}
-        limit={TEXT_LENGTH.contact.max}
-        autoCapitalize="none"
-        autoCorrect={false}
       />
     </>
   );

@@ -4,13 +4,9 @@ import {useIntl} from 'react-intl';
 import {SectionList} from 'react-native';
 import type {LatLon} from '../../../common/geo';
 import {AlertRow} from '../../components/AlertRow';
-import {Banner} from '../../components/Banner';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '../../components/ScreenState';
+import {EmptyState, PendingState} from '../../components/ScreenState';
 import {SectionHeading} from '../../components/SectionHeading';
+import {StaleListBanner} from '../../components/StaleListBanner';
 import {formatDistance} from '../../format';
 import {useAccount} from '../../hooks/server/account';
 import {useNearbyAlerts} from '../../hooks/server/feed';
@@ -27,11 +23,6 @@ const messages = defineMessages({
     id: 'feed.emptyHint',
     defaultMessage: 'Alerts within {radius} will appear here.',
   },
-  offline: {
-    id: 'feed.offline',
-    defaultMessage: "You're offline. This list may be out of date.",
-  },
-  retry: {id: 'feed.retry', defaultMessage: 'Retry'},
 });
 
 export function NearbyAlerts({area}: {area: LatLon}): ReactNode {
@@ -42,25 +33,14 @@ export function NearbyAlerts({area}: {area: LatLon}): ReactNode {
     account.notifyRadiusM,
     useIsFocused(),
   );
-  if (!data)
-    return error ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <LoadingState />
-    );
+  if (!data) return <PendingState error={error} onRetry={refetch} />;
 
   const sections = feedSections(data, area, account);
   const radius = formatDistance(intl, account.notifyRadiusM);
   const hasOpen = sections.some(({key}) => key !== 'ended');
   return (
     <>
-      {error && (
-        <Banner
-          icon="cloud-off-outline"
-          message={intl.formatMessage(messages.offline)}
-          action={{label: intl.formatMessage(messages.retry), onPress: refetch}}
-        />
-      )}
+      {error && <StaleListBanner onRetry={refetch} />}
       <SectionList
         sections={sections}
         keyExtractor={row => row.alert.id}

@@ -2,14 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {FlatList} from 'react-native';
-import {Banner} from '../../components/Banner';
 import {ClueRow} from '../../components/ClueRow';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '../../components/ScreenState';
+import {EmptyState, PendingState} from '../../components/ScreenState';
 import {SectionHeading} from '../../components/SectionHeading';
+import {StaleListBanner} from '../../components/StaleListBanner';
 import {useOwnAlerts} from '../../hooks/server/alerts';
 import {useUnsentClues} from '../../hooks/server/clues';
 import {defineMessages} from '../../messages';
@@ -23,11 +19,6 @@ const messages = defineMessages({
     defaultMessage:
       'If someone or something is lost, raise an SOS from the Feed.',
   },
-  offline: {
-    id: 'myAlerts.offline',
-    defaultMessage: "You're offline. This list may be out of date.",
-  },
-  retry: {id: 'myAlerts.retry', defaultMessage: 'Retry'},
   unsent: {id: 'myAlerts.unsent', defaultMessage: 'Your unsent clues'},
 });
 
@@ -40,20 +31,12 @@ export function MyAlertsScreen(): ReactNode {
       title={formatMessage(messages.empty)}
       message={formatMessage(messages.emptyHint)}
     />
-  ) : error ? (
-    <ErrorState error={error} onRetry={refetch} />
   ) : (
-    <LoadingState />
+    <PendingState error={error} onRetry={refetch} />
   );
   return (
     <>
-      {data && error && (
-        <Banner
-          icon="cloud-off-outline"
-          message={formatMessage(messages.offline)}
-          action={{label: formatMessage(messages.retry), onPress: refetch}}
-        />
-      )}
+      {data && error && <StaleListBanner onRetry={refetch} />}
       <FlatList
         data={data?.alerts}
         renderItem={({item}) => <OwnAlertRow alert={item} />}

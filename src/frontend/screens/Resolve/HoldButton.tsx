@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {Animated, Easing, Pressable, StyleSheet} from 'react-native';
 import {Text} from '../../components/Text';
-import {colors, size, space} from '../../theme';
+import {colors, pillStyle, space} from '../../theme';
 
 const HOLD_MS = 1500;
 
@@ -32,7 +32,12 @@ export function HoldButton({label, onHeld}: Props): ReactNode {
       }}
       style={styles.pill}>
       <Animated.View style={[styles.fill, {width}]} />
-      <Text variant="label" color="surface" centered selectable={false}>
+      <Text
+        variant="label"
+        color="surface"
+        centered
+        selectable={false}
+        style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -41,13 +46,12 @@ export function HoldButton({label, onHeld}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: size.button,
-    padding: space.medium,
-    borderRadius: 30,
+    ...pillStyle,
+    paddingVertical: space.medium,
     overflow: 'hidden',
-    justifyContent: 'center',
     backgroundColor: colors.danger,
   },
+  label: {flexShrink: 1},
   fill: {
     position: 'absolute',
     top: 0,

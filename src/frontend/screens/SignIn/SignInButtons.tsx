@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/ErrorText';
-import {ErrorState, LoadingState} from '../../components/ScreenState';
+import {PendingState} from '../../components/ScreenState';
 import {useServerInfo} from '../../hooks/server/serverInfo';
 import {useSignIn} from '../../hooks/server/session';
 import {defineMessages} from '../../messages';
@@ -31,12 +31,7 @@ export function SignInButtons(): ReactNode {
 
   if (!serverUrl)
     return <ErrorText error={{message: formatMessage(messages.noServer)}} />;
-  if (!server)
-    return error ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <LoadingState />
-    );
+  if (!server) return <PendingState error={error} onRetry={refetch} />;
   if (server.signIn.length === 0)
     return <ErrorText error={{message: formatMessage(messages.noWay)}} />;
   return (
