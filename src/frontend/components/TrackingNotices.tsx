@@ -1,12 +1,10 @@
-import {useEffect, useRef, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import {useClient} from '../contexts/ClientContext';
-import {useLocationAccess} from '../hooks/useLocationAccess';
 import {useIsRecording} from '../hooks/useRecording';
 import {defineMessages} from '../messages';
 import type {EndReason} from '../tracking/ending';
-import {isObstacle} from '../tracking/locationSource';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 
@@ -60,8 +58,7 @@ export function TrackingNotices(): ReactNode {
   const {recorder} = useClient();
   const ending = useStore(recorder.store, state => state.ending);
   const isRecording = useIsRecording();
-  if (isRecording) return <RestartWhenAllowed />;
-  if (!ending) return null;
+  if (isRecording || !ending) return null;
   const {reason, title} = ending;
   const dismiss = () => recorder.dismissEnding();
   return (
@@ -75,16 +72,4 @@ export function TrackingNotices(): ReactNode {
       <Button label={formatMessage(messages.ok)} onPress={dismiss} />
     </Sheet>
   );
-}
-
-/** Losing location ends the device's watch, and getting it back does not restart it. */
-function RestartWhenAllowed(): ReactNode {
-  const {recorder} = useClient();
-  const isBlocked = isObstacle(useLocationAccess());
-  const wasBlocked = useRef(isBlocked);
-  useEffect(() => {
-    if (wasBlocked.current && !isBlocked) void recorder.resume();
-    wasBlocked.current = isBlocked;
-  }, [isBlocked, recorder]);
-  return null;
 }
