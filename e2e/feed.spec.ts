@@ -83,3 +83,24 @@ test('a device without location sets its area on a map', async ({
     .poll(() => user.get('/account'))
     .toMatchObject({lastCoarseLat: 37.77, lastCoarseLon: -122.45});
 });
+
+test('a device too full to keep the Feed still shows it', async ({
+  server,
+  openApp,
+}) => {
+  await (await server.signUp('Creator')).raise();
+  const page = await openApp(await server.signUp('Neighbour'), {
+    place: PIN,
+    prepare: page =>
+      page.addInitScript(() => {
+        const {setItem} = Storage.prototype;
+        Storage.prototype.setItem = function (key, value) {
+          if (key.includes('/kept/'))
+            throw new DOMException('Full', 'QuotaExceededError');
+          setItem.call(this, key, value);
+        };
+      }),
+  });
+  await expect(rows(page)).toContainText(['Lost beagle']);
+  await expect(page.getByText("You're offline")).toBeHidden();
+});

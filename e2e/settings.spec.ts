@@ -67,6 +67,38 @@ test('deleting the account asks first, then leaves nothing on the server or the 
   expect(await saved()).not.toContain(user.token);
 });
 
+test('a position that arrives after the account is deleted is not kept', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.signUp('Neighbour');
+  const page = await openApp(user, {
+    path,
+    place: PIN,
+    prepare: page =>
+      page.addInitScript(() => {
+        window.asked = [];
+        navigator.geolocation.getCurrentPosition = answer =>
+          window.asked.push(answer);
+      }),
+  });
+  await button(page, 'Delete account').click();
+  await button(page.getByRole('dialog'), 'Delete account').click();
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+
+  const answered = await page.evaluate(
+    ({lat, lon}) =>
+      window.asked.map(answer =>
+        answer({coords: {latitude: lat, longitude: lon, accuracy: 5}}),
+      ).length,
+    PIN,
+  );
+  expect(answered).toBeGreaterThan(0);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    user.id,
+  );
+});
+
 test('a guest cannot sign out while a clue is unsent', async ({
   server,
   openApp,

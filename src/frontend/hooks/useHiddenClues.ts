@@ -28,8 +28,10 @@ function useKeptHides() {
   return {
     read,
     without: (id: string) => read().filter(({clueId}) => clueId !== id),
-    save: (hides: LocalHide[]) =>
-      void queryClient.setQueryData(HIDDEN_KEY, kept.keep(hides)),
+    save(hides: LocalHide[]) {
+      kept.write(hides);
+      queryClient.setQueryData(HIDDEN_KEY, hides);
+    },
   };
 }
 

@@ -8,19 +8,17 @@ import {
 import {User, type AccountEdit} from '../../../common/schemas/account';
 import {MINUTE_MS} from '../../../common/time';
 import {useClient} from '../../contexts/ClientContext';
-import {keptValue} from './kept';
+import {keptQuery, keptValue} from './kept';
 
 const ACCOUNT_KEY = ['account'];
 
+const keptAccount = (userId: string) => keptValue(userId, 'account', User);
+
 export function useAccountQuery(): UseQueryResult<User> {
   const {api, userId} = useClient();
-  const kept = keptValue(userId, 'account', User);
   return useQuery({
     queryKey: ACCOUNT_KEY,
-    queryFn: async ({signal}) =>
-      kept.keep((await api.get<User>('/account', {signal})).data),
-    initialData: kept.read,
-    initialDataUpdatedAt: 0,
+    ...keptQuery(keptAccount(userId), api, '/account'),
     staleTime: MINUTE_MS,
   });
 }
@@ -41,10 +39,7 @@ export function useEditAccount(): UseMutationResult<User, Error, AccountEdit> {
     mutationFn: async edit => (await api.patch<User>('/account', edit)).data,
     async onSuccess(user) {
       await queryClient.cancelQueries({queryKey: ACCOUNT_KEY});
-      queryClient.setQueryData(
-        ACCOUNT_KEY,
-        keptValue(userId, 'account', User).keep(user),
-      );
+      queryClient.setQueryData(ACCOUNT_KEY, keptAccount(userId).keep(user));
     },
   });
 }

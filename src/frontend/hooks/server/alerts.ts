@@ -14,7 +14,7 @@ import {
 import {useClient} from '../../contexts/ClientContext';
 import {uploadPhoto} from '../../photos/upload';
 import {ApiError} from '../../sync/apiError';
-import {keptValue} from './kept';
+import {keptQuery, keptValue} from './kept';
 
 /** The start of every list of alerts' key. */
 export const ALERTS_KEY = ['alerts'];
@@ -38,9 +38,7 @@ export function useOwnAlerts(isShown = true): UseQueryResult<AlertList> {
   const kept = keptValue(userId, 'ownAlerts', AlertList);
   return useQuery({
     queryKey: OWN_KEY,
-    queryFn: async ({signal}) =>
-      kept.keep((await api.get<AlertList>('/account/alerts', {signal})).data),
-    initialData: kept.read,
+    ...keptQuery(kept, api, '/account/alerts'),
     enabled: isShown,
   });
 }

@@ -34,9 +34,10 @@ export function useAreaQuery(): UseQueryResult<LatLon | null> {
   const area = useKeptArea();
   return useQuery({
     queryKey: AREA_KEY,
-    async queryFn() {
+    async queryFn({signal}) {
       const place = (await getCurrentPlace()) ?? area.read();
-      return place ? area.report(place) : null;
+      // The account may have been erased while the position was on its way.
+      return place && !signal.aborted ? area.report(place) : null;
     },
     initialData: area.read,
     refetchInterval: 5 * MINUTE_MS,

@@ -4,7 +4,8 @@ import {COARSE_ERROR_M, coarsen, type LatLon} from '../../../common/geo';
 import {AlertList} from '../../../common/schemas/alert';
 import {SECOND_MS} from '../../../common/time';
 import {useClient} from '../../contexts/ClientContext';
-import {keptValue} from './kept';
+import {ALERTS_KEY} from './alerts';
+import {keptQuery, keptValue} from './kept';
 
 /** For counts and endings, which the socket tells only to those on a search. */
 const REFRESH_MS = 30 * SECOND_MS;
@@ -19,10 +20,8 @@ export function useNearbyAlerts(
   const kept = keptValue(userId, 'feed', AlertList);
   const params = {...coarsen(area), radius: radiusM + COARSE_ERROR_M};
   const query = useQuery({
-    queryKey: ['alerts', 'nearby', params],
-    queryFn: async () =>
-      kept.keep((await api.get<AlertList>('/alerts', {params})).data),
-    initialData: kept.read,
+    queryKey: [...ALERTS_KEY, 'nearby', params],
+    ...keptQuery(kept, api, '/alerts', params),
     enabled: isShown,
     refetchInterval: REFRESH_MS,
   });

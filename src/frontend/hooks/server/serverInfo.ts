@@ -3,7 +3,7 @@ import {ServerInfo} from '../../../common/schemas/serverInfo';
 import {HOUR_MS} from '../../../common/time';
 import {serverUrl} from '../../platform/links';
 import {createApi} from '../../sync/api';
-import {keptValue} from './kept';
+import {keptQuery, keptValue} from './kept';
 
 /** For the calls that come before signing in. */
 export const publicApi = createApi({serverUrl});
@@ -13,10 +13,7 @@ const kept = keptValue('device', 'serverInfo', ServerInfo);
 export function useServerInfo(): UseQueryResult<ServerInfo> {
   return useQuery({
     queryKey: ['serverInfo'],
-    queryFn: async () =>
-      kept.keep((await publicApi.get<ServerInfo>('/config')).data),
-    initialData: kept.read,
-    initialDataUpdatedAt: 0,
+    ...keptQuery(kept, publicApi, '/config'),
     staleTime: HOUR_MS,
   });
 }
