@@ -136,6 +136,26 @@ test('from outside the zone the pin is not put on the author, and a double tap s
   await expectCluePins(page, 1);
 });
 
+test('a home kept private does not become a clue’s pin after leaving', async ({
+  server,
+  openApp,
+}) => {
+  const {ana, ben, alert, path} = await startSearch(server);
+  const page = await openApp(ben, {path, place: SPOT});
+  await button(page, 'Join Search').click();
+  await button(page, 'Keep 150 m around here private').click();
+  await button(page, 'Leave Search').click();
+  await expect(button(page, 'Join Search')).toBeVisible();
+
+  await button(page, 'Add Clue').click();
+  await field(page, 'Note').fill('I heard barking earlier');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Tap the map to place the pin.',
+  );
+  expect(await cluesOf(ana, alert)).toEqual([]);
+});
+
 test('a search that ends mid-sentence takes no clue, and keeps the text on show', async ({
   server,
   openApp,
