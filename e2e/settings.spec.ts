@@ -46,6 +46,28 @@ test('a change that cannot be saved is shown as failed, and what was typed stays
   await expect(page.getByLabel('Display name')).toHaveValue('New name');
 });
 
+test('a toggle that fails says so, though the radius was changed after it', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.signUp('Neighbour');
+  const page = await openApp(user, {path});
+  let hold;
+  const held = new Promise(resolve => (hold = resolve));
+  await page.route('**/account', route =>
+    route.request().postData()?.includes('notificationsOn')
+      ? hold(route)
+      : route.continue(),
+  );
+  await page.getByRole('switch').click();
+  await button(page, 'Larger radius').click();
+  await (await held).abort();
+  await expect
+    .poll(() => user.get('/account'))
+    .toMatchObject({notifyRadiusM: 6000, notificationsOn: true});
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+});
+
 test('deleting the account asks first, then leaves nothing on the server or the device', async ({
   server,
   openApp,

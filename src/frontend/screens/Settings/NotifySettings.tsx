@@ -34,18 +34,21 @@ const RADII_M = Array.from(
 export function NotifySettings(): ReactNode {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
-  const save = useEditAccount();
+  // One each, so that neither hides the other's failure.
+  const saveToggle = useEditAccount();
+  const saveRadius = useEditAccount();
   // A change shows at once, and springs back if it could not be saved.
   const {notificationsOn, notifyRadiusM} = {
     ...useAccount(),
-    ...(save.isPending && save.variables),
+    ...(saveToggle.isPending && saveToggle.variables),
+    ...(saveRadius.isPending && saveRadius.variables),
   };
   return (
     <>
       <Pressable
         role="switch"
         aria-checked={notificationsOn}
-        onPress={() => save.mutate({notificationsOn: !notificationsOn})}
+        onPress={() => saveToggle.mutate({notificationsOn: !notificationsOn})}
         style={({pressed}) => [styles.toggle, pressed && pressedStyle]}>
         <Text variant="label" style={styles.label}>
           {formatMessage(messages.toggle)}
@@ -59,13 +62,14 @@ export function NotifySettings(): ReactNode {
       <Text variant="small" color="secondary">
         {formatMessage(messages.limit)}
       </Text>
+      <ErrorText error={saveToggle.error} />
       <RadiusSlider
         label={formatMessage(messages.radius)}
         stops={RADII_M}
         value={notifyRadiusM}
-        onChange={radiusM => save.mutate({notifyRadiusM: radiusM})}
+        onChange={radiusM => saveRadius.mutate({notifyRadiusM: radiusM})}
       />
-      <ErrorText error={save.error} />
+      <ErrorText error={saveRadius.error} />
       <Button
         variant="outlined"
         icon="map-marker-radius"
