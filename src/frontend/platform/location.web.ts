@@ -97,10 +97,11 @@ export async function checkLocationAccess(): Promise<LocationAccess> {
   return 'noGps';
 }
 
-/** Waits for the answer to the prompt, but not for a fix. */
+/** Waits for the answer to the prompt, but only a moment for a fix. */
 export async function askForLocationAccess(): Promise<LocationAccess> {
   if ((await checkPermission()) === 'unasked') {
-    const found = await position({timeout: 1, maximumAge: Infinity});
+    // A timeout counts as a yes, so it must not overtake a refusal on its way.
+    const found = await position({timeout: SECOND_MS, maximumAge: Infinity});
     wasAllowed = !('code' in found) || found.code !== found.PERMISSION_DENIED;
     if (!wasAllowed) return 'denied';
   }
