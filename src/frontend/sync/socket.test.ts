@@ -58,6 +58,19 @@ test('a link that stops answering is replaced, and its subscriptions renewed', a
   expect(links[1].sent).toContainEqual({type: 'subscribe', alertId: 'a'});
 });
 
+test('only a quiet link is pinged', async () => {
+  const {links} = await connect();
+  const [link] = links;
+  link.accept();
+  for (let frame = 0; frame < 5; frame++) {
+    await vi.advanceTimersByTimeAsync(HEARTBEAT_MS - 1);
+    link.deliver({type: 'stale', alertId: 'a'});
+  }
+  expect(link.sent).toHaveLength(1);
+  await vi.advanceTimersByTimeAsync(HEARTBEAT_MS);
+  expect(link.sent).toEqual([{type: 'ping'}, {type: 'ping'}]);
+});
+
 test('dialling that hangs is given up', async () => {
   const {links} = await connect();
   await vi.advanceTimersByTimeAsync(ANSWER_WITHIN_MS + 1000);

@@ -62,9 +62,13 @@ export function createLiveSocket(options: SocketOptions): LiveSocket {
     deadline = undefined;
   }
 
-  function ping() {
+  function pingLater() {
     clearTimeout(timer);
     timer = setTimeout(ping, HEARTBEAT_MS);
+  }
+
+  function ping() {
+    pingLater();
     deadline ??= setTimeout(redial, ANSWER_WITHIN_MS);
     send({type: 'ping'});
   }
@@ -94,7 +98,9 @@ export function createLiveSocket(options: SocketOptions): LiveSocket {
   }
 
   function onFrame(text: unknown) {
+    // Any frame proves the link, so a busy search's watchers need not ping.
     clearDeadline();
+    pingLater();
     // A newer server may send events that this app does not know.
     const known = v.parse(Frame, text).filter(event => v.is(LiveEvent, event));
     for (const event of known) {

@@ -164,6 +164,20 @@ test('a search opened before opens offline, with its trails and its age', async 
   expect(Math.abs(watch.state().updatedAt - seenAt)).toBeLessThan(30_000);
 });
 
+test('arriving points keep the picture’s age current, with no ping', async ({
+  server,
+  phone,
+  alert,
+}) => {
+  const walker = await newWalker(server, alert);
+  const watch = await watchLive(phone, alert);
+  server.clock.advance(HOUR_MS);
+  const sentAt = server.clock.now();
+  await walker.upload();
+  await expectCurrent(watch, phone, alert);
+  expect(Math.abs(watch.state().updatedAt - sentAt)).toBeLessThan(30_000);
+});
+
 test('a clue that has been sent is in the search before it leaves the queue', async ({
   phone,
   alert,

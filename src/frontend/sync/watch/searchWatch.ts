@@ -148,6 +148,13 @@ export function watchSearch(
     if (event.type === 'resolved') reload();
   }
 
+  function noteCurrent() {
+    const {isLive, updatedAt} = store.getState();
+    if (isLive && Math.abs(now() - (updatedAt ?? 0)) >= TICK_MS) {
+      store.setState({updatedAt: now()});
+    }
+  }
+
   function follow(subscription: LiveEventOf<'subscribed'> | null) {
     feed.follow(subscription);
     isSubscribing = false;
@@ -166,7 +173,10 @@ export function watchSearch(
       clue: onEvent,
       alert: onEvent,
       resolved: onEvent,
-      track: feed.receive,
+      track(frame) {
+        feed.receive(frame);
+        noteCurrent();
+      },
       subscribed(event) {
         if (event.alertId !== alertId) return;
         follow(event);
@@ -174,7 +184,7 @@ export function watchSearch(
       },
       stale: event => event.alertId === alertId && reload(),
       error: event => event.alertId === alertId && follow(null),
-      pong: () => store.getState().isLive && store.setState({updatedAt: now()}),
+      pong: noteCurrent,
     }),
     listenTo(queue.events, {
       clueSent: clue => onEvent({type: 'clue', alertId: clue.alertId, clue}),
