@@ -46,6 +46,36 @@ test('a change that cannot be saved is shown as failed, and what was typed stays
   await expect(page.getByLabel('Display name')).toHaveValue('New name');
 });
 
+test('what is typed while a save is on its way is kept, and can be saved too', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.signUp('Neighbour');
+  const page = await openApp(user, {path});
+  await page.getByLabel('Display name').fill('Nora');
+  const held = new Promise(resolve =>
+    page.route('**/account', route =>
+      route.request().postData()?.includes('Nora')
+        ? resolve(route)
+        : route.continue(),
+    ),
+  );
+  await button(page, 'Save').click();
+  const request = await held;
+  await page.getByLabel('Contact (optional)').fill('@nora');
+  await request.continue();
+  await expect(button(page, 'Save')).toBeEnabled();
+  await page.unroute('**/account');
+
+  await expect(page.getByLabel('Contact (optional)')).toHaveValue('@nora');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Saved')).toBeVisible();
+  expect(await user.get('/account')).toMatchObject({
+    displayName: 'Nora',
+    contact: '@nora',
+  });
+});
+
 test('a toggle that fails says so, though the radius was changed after it', async ({
   server,
   openApp,

@@ -2,6 +2,7 @@ import {valibotResolver} from '@hookform/resolvers/valibot';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useIntl} from 'react-intl';
+import {shallow} from 'zustand/shallow';
 import {Profile} from '../../../common/schemas/account';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/ErrorText';
@@ -18,13 +19,21 @@ export function ProfileForm(): ReactNode {
   const {formatMessage} = useIntl();
   const {displayName, contact} = useAccount();
   const save = useEditAccount();
-  const {control, handleSubmit, reset, formState} = useForm({
+  const {control, handleSubmit, getValues, reset, formState} = useForm({
     resolver: valibotResolver(Profile),
     values: {displayName, contact: contact ?? ''} as Profile,
+    resetOptions: {keepDirtyValues: true},
   });
-  const submit = handleSubmit(profile =>
-    save.mutate(profile, {onSuccess: () => reset(profile)}),
-  );
+  const submit = handleSubmit(profile => {
+    const typed = getValues();
+    save.mutate(profile, {
+      onSuccess() {
+        // On a poor signal, more may have been typed meanwhile.
+        const keepValues = !shallow(typed, getValues());
+        reset(profile, {keepValues, keepDirtyValues: false});
+      },
+    });
+  });
   const isSaved = save.isSuccess && !formState.isDirty;
   return (
     <>
