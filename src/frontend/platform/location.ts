@@ -107,10 +107,3 @@ export async function getCurrentPlace(
     clearTimeout(timer);
   }
 }
-
-export async function askForCurrentPlace(
-  maxErrorM = Infinity,
-): Promise<LatLon | null> {
-  await askForLocationAccess();
-  return getCurrentPlace(maxErrorM);
-}

@@ -120,10 +120,3 @@ export async function getCurrentPlace(
   isUnavailable = 'code' in found && found.code === found.POSITION_UNAVAILABLE;
   return 'coords' in found ? toPlace(found, maxErrorM) : null;
 }
-
-export async function askForCurrentPlace(
-  maxErrorM = Infinity,
-): Promise<LatLon | null> {
-  await askForLocationAccess();
-  return getCurrentPlace(maxErrorM);
-}

@@ -7,7 +7,7 @@ import type {LatLon} from '../../../common/geo';
 import {PIN_ERROR_M} from '../../hooks/useStartingPin';
 import {PlacePicker} from '../../map/PlacePicker';
 import {defineMessages} from '../../messages';
-import {askForCurrentPlace} from '../../platform/location';
+import {askForCurrentPlace} from '../../platform/askForCurrentPlace';
 import {Button} from '../Button';
 import {ErrorText} from '../ErrorText';
 import {TypeCoordinates} from '../TypeCoordinates';

@@ -8,7 +8,7 @@ import {ErrorText} from '../../components/ErrorText';
 import {EmptyState} from '../../components/ScreenState';
 import {useSetArea} from '../../hooks/server/area';
 import {defineMessages} from '../../messages';
-import {askForCurrentPlace} from '../../platform/location';
+import {askForCurrentPlace} from '../../platform/askForCurrentPlace';
 
 const messages = defineMessages({
   title: {

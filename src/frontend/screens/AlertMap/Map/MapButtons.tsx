@@ -4,7 +4,7 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Sheet} from '../../../components/Sheet';
 import {defineMessages} from '../../../messages';
-import {askForCurrentPlace} from '../../../platform/location';
+import {askForCurrentPlace} from '../../../platform/askForCurrentPlace';
 import {useChoice, useLiveMap} from '../liveMap';
 import {useIsRecording} from '../Tracking';
 import {Legend} from './Legend';
