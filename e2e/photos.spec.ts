@@ -50,6 +50,7 @@ test('a photo added offline survives a restart, and arrives small and upright', 
   await expectPhoto(page, 'Your photo', [1200, 1600]);
   await button(page, 'Save').click();
   await expect(shown(page, '1 clue is waiting to send.')).toBeVisible();
+  await expect(page).toHaveURL(path);
 
   await page.reload();
   await button(page, 'View').click();
@@ -110,9 +111,20 @@ test('an SOS goes out ahead of its camera photo, which can be sent again', async
   await button(page, 'Publish').click();
   await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
   expect(await ownAlerts(ana)).toMatchObject([{photoRef: null}]);
+
+  const held = new Promise(resolve =>
+    page.route('**/media', resolve, {times: 1}),
+  );
   await button(page, 'Send the photo again').click();
+  await button(page, 'Open the map').click();
   await expect(page).toHaveURL(/\/search\//);
-  expect(await ownAlerts(ana)).toMatchObject([{photoRef: expect.any(String)}]);
+  await (await held).abort();
+  await expect(shown(page, 'The alert’s photo was not sent.')).toBeVisible();
+  await button(page, 'Send again').click();
+  await expect
+    .poll(() => ownAlerts(ana))
+    .toMatchObject([{photoRef: expect.any(String)}]);
+  await expect(button(page, 'Send again')).toBeHidden();
 });
 
 test('a refused camera points to the library', async ({server, openApp}) => {

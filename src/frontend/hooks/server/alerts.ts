@@ -1,5 +1,6 @@
 import {
   useMutation,
+  useMutationState,
   useQuery,
   useQueryClient,
   type UseMutationResult,
@@ -80,19 +81,33 @@ export function usePublishAlert(): UseMutationResult<
   });
 }
 
+type Edit = AlertEdit & {photoUri?: string};
+const editKey = (alertId: string) => ['editAlert', alertId];
+
 /** Edits or resolves. `photoUri` is a new photo, uploaded first. */
 export function useEditAlert(
   alertId: string,
-): UseMutationResult<Alert, Error, AlertEdit & {photoUri?: string}> {
+): UseMutationResult<Alert, Error, Edit> {
   const {api} = useClient();
   const showInLists = useShowInLists();
   return useMutation({
+    mutationKey: editKey(alertId),
     async mutationFn({photoUri, ...edit}) {
       if (photoUri) edit.photoRef = await uploadPhoto(api, photoUri);
       return (await api.patch<Alert>(`/alerts/${alertId}`, edit)).data;
     },
     onSuccess: alert => showInLists(alertId, alert),
   });
+}
+
+/** The photo that last failed to follow this alert, whichever screen was sending it. */
+export function useUnsentPhoto(alertId: string): string | undefined {
+  const tries = useMutationState({
+    filters: {mutationKey: editKey(alertId)},
+    select: ({state}) => ({...(state.variables as Edit), error: state.error}),
+  });
+  const latest = tries.findLast(({photoUri}) => photoUri);
+  return latest?.error ? latest.photoUri : undefined;
 }
 
 export function useDeleteAlert(

@@ -8,6 +8,7 @@ import {NextGap} from './NextGap';
 import {Outcome} from './Outcome';
 import {Progress} from './Progress';
 import {Title} from './Title';
+import {UnsentPhotoBanner} from './UnsentPhotoBanner';
 
 /** On a phone each line is taken from the map, so a searcher's status replaces the title. */
 export function Summary({isOnPhone = false}: {isOnPhone?: boolean}): ReactNode {
@@ -24,6 +25,7 @@ export function Summary({isOnPhone = false}: {isOnPhone?: boolean}): ReactNode {
       </View>
       {isOpen && (isOnPhone || isRecording) && <NextGap />}
       <UnsentCluesBanner alertId={alertId} />
+      <UnsentPhotoBanner alertId={alertId} />
     </>
   );
 }

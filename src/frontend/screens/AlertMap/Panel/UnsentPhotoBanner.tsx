@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {Banner} from '../../../components/Banner';
+import {useEditAlert, useUnsentPhoto} from '../../../hooks/server/alerts';
+import {defineMessages} from '../../../messages';
+
+const messages = defineMessages({
+  failed: {
+    id: 'panel.unsentPhoto',
+    defaultMessage: 'The alert’s photo was not sent.',
+  },
+  retry: {id: 'panel.resendPhoto', defaultMessage: 'Send again'},
+});
+
+/** The creator may open the map without waiting for the photo. */
+export function UnsentPhotoBanner({alertId}: {alertId: string}): ReactNode {
+  const {formatMessage} = useIntl();
+  const photoUri = useUnsentPhoto(alertId);
+  const {mutate} = useEditAlert(alertId);
+  if (!photoUri) return null;
+  return (
+    <Banner
+      icon="image-off-outline"
+      message={formatMessage(messages.failed)}
+      action={{
+        label: formatMessage(messages.retry),
+        onPress: () => mutate({photoUri}),
+      }}
+    />
+  );
+}
