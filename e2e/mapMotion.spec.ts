@@ -114,4 +114,9 @@ test('only a green marker pulses, around itself, and the map is not redrawn for 
       return after.width > before.width && after.frames === before.frames;
     })
     .toBe(true);
+
+  const animation = await ripple.evaluateHandle(e => e.getAnimations()[0]);
+  await lookAt(page, party.at(0, -2000), 17);
+  await expect(ripple).toHaveCount(0);
+  expect(await animation.evaluate(({playState}) => playState)).toBe('idle');
 });

@@ -12,18 +12,28 @@ const SWELLING: Keyframe[] = [
   {transform: 'scale(1)', opacity: 0},
 ];
 
-function createRipple(): HTMLElement {
-  const ripple = document.createElement('div');
-  ripple.dataset.testid = 'ripple';
+type Ripple = {style: CSSStyleDeclaration; remove(): void};
+
+function addRipple(parent: HTMLElement): Ripple {
+  const element = parent.appendChild(document.createElement('div'));
+  element.dataset.testid = 'ripple';
   // A ring, since it lies over its marker.
-  ripple.style.cssText = `position: absolute; pointer-events: none; border-radius: 50%;
+  element.style.cssText = `position: absolute; pointer-events: none; border-radius: 50%;
     background: radial-gradient(closest-side, transparent 60%, currentColor 66%)`;
-  // One start time keeps them all in step.
-  ripple.animate(SWELLING, {
+  const animation = element.animate(SWELLING, {
     duration: BEAT_MS,
     iterations: Infinity,
-  }).startTime = 0;
-  return ripple;
+  });
+  // One start time keeps them all in step.
+  animation.startTime = 0;
+  return {
+    style: element.style,
+    remove() {
+      // It would outlive its element, and run on the main thread for good.
+      animation.cancel();
+      element.remove();
+    },
+  };
 }
 
 /**
@@ -31,19 +41,23 @@ function createRipple(): HTMLElement {
  * these; a paint transition would redraw the whole map at every frame.
  */
 export function drawRipples(map: WebMap, layerIds: () => string[]): void {
-  const ripples: HTMLElement[] = [];
+  const ripples: Ripple[] = [];
+  function keepOnly(count: number) {
+    for (const spare of ripples.splice(count)) spare.remove();
+  }
+  map.on('remove', () => keepOnly(0));
   map.on('render', () => {
     const layers = layerIds();
     const circles =
       layers.length > 0 ? map.queryRenderedFeatures({layers}) : [];
-    for (const spare of ripples.splice(circles.length)) spare.remove();
+    keepOnly(circles.length);
     circles.forEach(({geometry, layer}, index) => {
       const [lon = 0, lat = 0] = (geometry as Point).coordinates;
       const nearest = toPosition({lat, lon}, map.getCenter().lng);
       const {x, y} = map.project(nearest as [number, number]);
       const paint = (layer as CircleLayerSpecification).paint!;
       const radius = PULSE.scale * Number(paint['circle-radius']);
-      ripples[index] ??= map.getCanvasContainer().appendChild(createRipple());
+      ripples[index] ??= addRipple(map.getCanvasContainer());
       Object.assign(ripples[index].style, {
         translate: `${x - radius}px ${y - radius}px`,
         width: `${2 * radius}px`,
