@@ -3,11 +3,7 @@ import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '../../components/ScreenState';
+import {EmptyState, PendingState} from '../../components/ScreenState';
 import {defineMessages} from '../../messages';
 import type {SearchWatch} from '../../sync/watch/searchWatch';
 import {space} from '../../theme';
@@ -30,16 +26,14 @@ export function Unavailable({watch}: {watch: SearchWatch}): ReactNode {
         <BackButton />
       </View>
       <ScrollView contentContainerStyle={styles.body}>
-        {!error ? (
-          <LoadingState />
-        ) : error.isRefusal ? (
+        {error?.isRefusal ? (
           <EmptyState
             icon="map-marker-off-outline"
             title={formatMessage(messages.unavailable)}
             message={error.message}
           />
         ) : (
-          <ErrorState error={error} onRetry={watch.refresh} />
+          <PendingState error={error} onRetry={watch.refresh} />
         )}
       </ScrollView>
     </SafeAreaView>
