@@ -46,7 +46,7 @@ export type Layer = Drawing<
   name: string;
   /** Within a level, a layer added later lies on top. */
   level: Level;
-  /** While the map is in motion, a circle beats between these paints in place of its own. */
+  /** While the renderer `isPulsing`, a circle beats between these paints in place of its own. */
   pulse?: Record<'from' | 'to', CircleLayerSpecification['paint']>;
 };
 
