@@ -1,6 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {MINUTE_MS} from '../src/common/time';
-import {coloursAt, mapOf, rendered, renderedValues} from './support/map';
+import {
+  coloursAt,
+  lookAt,
+  mapOf,
+  rendered,
+  renderedValues,
+} from './support/map';
 import {startParty} from './support/mapParty';
 import {button, expect, PHONE, test} from './support/test';
 import {createWalker, deviceOf, watchDevice} from './support/walk';
@@ -53,6 +59,28 @@ test('a tablet with no location is a base station that stays awake', async ({
 
   await button(page, 'Back').click();
   await expect.poll(() => deviceOf(page)).toMatchObject({wakeLocks: 0});
+});
+
+test('what covers one strip of the map leaves the rest drawn', async ({
+  server,
+  openApp,
+}) => {
+  const party = await startParty(server, openApp);
+  const page = await party.watch(party.creator, {viewport: PHONE});
+  await lookAt(page, party.at(2000, 0), 15);
+  const column = [0, 100, 200, 300].map(north => party.at(2000, north));
+  const dimmed = column.map(() => '#D2D1CE');
+  await expect.poll(() => coloursAt(page, column)).toEqual(dimmed);
+
+  // The browser culls a strip at the edge and one in the middle in different ways.
+  for (const inset of ['60% 0 0', '60% 0 10%']) {
+    await page.addStyleTag({
+      content: `body::after {
+        content: ''; position: fixed; inset: ${inset}; background: white;
+      }`,
+    });
+    expect(await coloursAt(page, column)).toEqual(dimmed);
+  }
 });
 
 test('a phone’s sheet opens on the details, and makes way for a gap', async ({

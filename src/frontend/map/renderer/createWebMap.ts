@@ -58,6 +58,9 @@ export function createWebMap(
     if (container.clientWidth > 0) map.resize().redraw();
   });
   resizing.observe(container);
+  // With no GPU, Chromium blanks the mirror image of an opaque strip that lies over
+  // a WebGL canvas. A blurred canvas is drawn whole, even with a blur of nothing.
+  map.getCanvas().style.filter = 'blur(0)';
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.addControl(
