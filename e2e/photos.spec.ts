@@ -1,4 +1,5 @@
 import {plainImage, uploadPhoto} from '../src/backend/testing/fixtures';
+import {MINUTE_MS} from '../src/common/time';
 import {PIN} from '../src/common/testing/walks';
 import {findBrowser} from '../tools/launch/browser.js';
 import {
@@ -7,6 +8,7 @@ import {
   expectPhoto,
   fillClue,
   fillSos,
+  goBack,
   openClue,
   ownAlerts,
   shown,
@@ -124,6 +126,56 @@ test('an SOS goes out ahead of its camera photo, which can be sent again', async
   await expect
     .poll(() => ownAlerts(ana))
     .toMatchObject([{photoRef: expect.any(String)}]);
+  await expect(button(page, 'Send again')).toBeHidden();
+});
+
+test('an unsent photo is offered until its alert has one', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await server.signUp('Ana');
+  const page = await openApp(ana, {
+    path: '/app/sos',
+    place: PIN,
+    prepare: page => page.clock.install(),
+  });
+  await page.route('**/media', route => route.abort());
+  await fillSos(page);
+  await choosePhoto(page, await small());
+  await expectPhoto(page, 'Your photo', [400, 300]);
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
+  await button(page, 'Open the map').click();
+  await expect(button(page, 'Send again')).toBeVisible();
+
+  await page.clock.fastForward(30 * MINUTE_MS);
+  await button(page, 'Legend').click();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Send again')).toBeVisible();
+
+  const [{id}] = await ownAlerts(ana);
+  await ana.patch(`/alerts/${id}`, {photoRef: await uploadPhoto(ana)});
+  await expect(button(page, 'Send again')).toBeHidden();
+});
+
+test('a discarded edit’s photo is not offered again', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await server.signUp('Ana');
+  await ana.raise();
+  const page = await openApp(ana, {path: '/app/my-alerts'});
+  await page.route('**/media', route => route.abort());
+  await button(page, 'Edit Lost beagle').click();
+  await choosePhoto(page, await small());
+  await expectPhoto(page, 'Your photo', [400, 300]);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await goBack(page);
+  await button(page, 'Discard').click();
+
+  await shown(page, 'Lost beagle').click();
+  await expect(shown(page, 'of the zone walked')).toBeVisible();
   await expect(button(page, 'Send again')).toBeHidden();
 });
 

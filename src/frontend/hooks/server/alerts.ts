@@ -3,6 +3,7 @@ import {
   useMutationState,
   useQuery,
   useQueryClient,
+  type UseMutationOptions,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -82,16 +83,16 @@ export function usePublishAlert(): UseMutationResult<
 }
 
 type Edit = AlertEdit & {photoUri?: string};
-const editKey = (alertId: string) => ['editAlert', alertId];
 
 /** Edits or resolves. `photoUri` is a new photo, uploaded first. */
 export function useEditAlert(
   alertId: string,
+  keeping?: Pick<UseMutationOptions, 'mutationKey' | 'gcTime'>,
 ): UseMutationResult<Alert, Error, Edit> {
   const {api} = useClient();
   const showInLists = useShowInLists();
   return useMutation({
-    mutationKey: editKey(alertId),
+    ...keeping,
     async mutationFn({photoUri, ...edit}) {
       if (photoUri) edit.photoRef = await uploadPhoto(api, photoUri);
       return (await api.patch<Alert>(`/alerts/${alertId}`, edit)).data;
@@ -100,14 +101,25 @@ export function useEditAlert(
   });
 }
 
-/** The photo that last failed to follow this alert, whichever screen was sending it. */
-export function useUnsentPhoto(alertId: string): string | undefined {
-  const tries = useMutationState({
-    filters: {mutationKey: editKey(alertId)},
-    select: ({state}) => ({...(state.variables as Edit), error: state.error}),
+const firstPhotoKey = (alertId: string) => ['firstPhoto', alertId];
+
+/** For the photo that follows a new alert. Its tries are remembered while the app is open. */
+export function useSendFirstPhoto(
+  alertId: string,
+): UseMutationResult<Alert, Error, Edit> {
+  return useEditAlert(alertId, {
+    mutationKey: firstPhotoKey(alertId),
+    gcTime: Infinity,
   });
-  const latest = tries.findLast(({photoUri}) => photoUri);
-  return latest?.error ? latest.photoUri : undefined;
+}
+
+/** The first photo, if its last try failed, whichever screen made that try. */
+export function useUnsentPhoto(alertId: string): string | undefined {
+  return useMutationState({
+    filters: {mutationKey: firstPhotoKey(alertId)},
+    select: ({state}) =>
+      state.error ? (state.variables as Edit).photoUri : undefined,
+  }).at(-1);
 }
 
 export function useDeleteAlert(

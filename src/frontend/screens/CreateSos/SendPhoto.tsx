@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {ErrorText} from '../../components/ErrorText';
 import {EmptyState} from '../../components/ScreenState';
-import {useEditAlert} from '../../hooks/server/alerts';
+import {useSendFirstPhoto} from '../../hooks/server/alerts';
 import {defineMessages} from '../../messages';
 
 const messages = defineMessages({
@@ -23,7 +23,7 @@ type Props = {alertId: string; uri: string; onDone(): void};
 /** The alert goes ahead of its photo, so that a weak signal never holds up the search. */
 export function SendPhoto({alertId, uri, onDone}: Props): ReactNode {
   const {formatMessage} = useIntl();
-  const {mutate, error} = useEditAlert(alertId);
+  const {mutate, error} = useSendFirstPhoto(alertId);
   const send = () => mutate({photoUri: uri}, {onSuccess: onDone});
   const sendAtFirst = useEffectEvent(send);
   useEffect(() => sendAtFirst(), []);

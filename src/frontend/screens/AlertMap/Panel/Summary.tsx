@@ -25,7 +25,7 @@ export function Summary({isOnPhone = false}: {isOnPhone?: boolean}): ReactNode {
       </View>
       {isOpen && (isOnPhone || isRecording) && <NextGap />}
       <UnsentCluesBanner alertId={alertId} />
-      <UnsentPhotoBanner alertId={alertId} />
+      <UnsentPhotoBanner />
     </>
   );
 }

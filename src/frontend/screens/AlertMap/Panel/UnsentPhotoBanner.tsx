@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../../components/Banner';
-import {useEditAlert, useUnsentPhoto} from '../../../hooks/server/alerts';
+import {useSendFirstPhoto, useUnsentPhoto} from '../../../hooks/server/alerts';
 import {defineMessages} from '../../../messages';
+import {useAlert} from '../liveMap';
 
 const messages = defineMessages({
   failed: {
@@ -13,11 +14,12 @@ const messages = defineMessages({
 });
 
 /** The creator may open the map without waiting for the photo. */
-export function UnsentPhotoBanner({alertId}: {alertId: string}): ReactNode {
+export function UnsentPhotoBanner(): ReactNode {
   const {formatMessage} = useIntl();
+  const {id: alertId, photoRef} = useAlert();
   const photoUri = useUnsentPhoto(alertId);
-  const {mutate} = useEditAlert(alertId);
-  if (!photoUri) return null;
+  const {mutate} = useSendFirstPhoto(alertId);
+  if (!photoUri || photoRef) return null;
   return (
     <Banner
       icon="image-off-outline"
