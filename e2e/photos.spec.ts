@@ -113,6 +113,23 @@ test('an SOS goes out ahead of its camera photo, which can be sent again', async
   await button(page, 'Publish').click();
   await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
   expect(await ownAlerts(ana)).toMatchObject([{photoRef: null}]);
+  await button(page, 'Send the photo again').click();
+  await expect(page).toHaveURL(/\/search\//);
+  expect(await ownAlerts(ana)).toMatchObject([{photoRef: expect.any(String)}]);
+});
+
+test('a photo that fails once the map is open can be sent from there', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await server.signUp('Ana');
+  const page = await openApp(ana, {path: '/app/sos', place: PIN});
+  await page.route('**/media', route => route.abort(), {times: 1});
+  await fillSos(page);
+  await choosePhoto(page, await small());
+  await expectPhoto(page, 'Your photo', [400, 300]);
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
 
   const held = new Promise(resolve =>
     page.route('**/media', resolve, {times: 1}),
