@@ -23,7 +23,18 @@ test.use({
   },
 });
 
-const small = () => plainImage(400, 300).jpeg().toBuffer();
+async function addSmallPhoto(page) {
+  await choosePhoto(page, await plainImage(400, 300).jpeg().toBuffer());
+  await expectPhoto(page, 'Your photo', [400, 300]);
+}
+
+async function publishWithFailingPhoto(page) {
+  await page.route('**/media', route => route.abort(), {times: 1});
+  await fillSos(page);
+  await addSmallPhoto(page);
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
+}
 
 const photosKept = page =>
   page.evaluate(
@@ -81,8 +92,7 @@ test('a photo that cannot be read or sent never costs its clue', async ({
   await fillClue(page, 'Sighting', 'By the pond');
   await choosePhoto(page, Buffer.from('not a picture'));
   await expect(shown(page, 'That picture could not be read.')).toBeVisible();
-  await choosePhoto(page, await small());
-  await expectPhoto(page, 'Your photo', [400, 300]);
+  await addSmallPhoto(page);
   await button(page, 'Save').click();
 
   await expect(shown(page, '1 photo is waiting to send.')).toBeVisible();
@@ -124,12 +134,7 @@ test('a photo that fails once the map is open can be sent from there', async ({
 }) => {
   const ana = await server.signUp('Ana');
   const page = await openApp(ana, {path: '/app/sos', place: PIN});
-  await page.route('**/media', route => route.abort(), {times: 1});
-  await fillSos(page);
-  await choosePhoto(page, await small());
-  await expectPhoto(page, 'Your photo', [400, 300]);
-  await button(page, 'Publish').click();
-  await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
+  await publishWithFailingPhoto(page);
 
   const held = new Promise(resolve =>
     page.route('**/media', resolve, {times: 1}),
@@ -156,12 +161,7 @@ test('an unsent photo is offered until its alert has one', async ({
     place: PIN,
     prepare: page => page.clock.install(),
   });
-  await page.route('**/media', route => route.abort());
-  await fillSos(page);
-  await choosePhoto(page, await small());
-  await expectPhoto(page, 'Your photo', [400, 300]);
-  await button(page, 'Publish').click();
-  await expect(shown(page, 'Its photo was not sent.')).toBeVisible();
+  await publishWithFailingPhoto(page);
   await button(page, 'Open the map').click();
   await expect(button(page, 'Send again')).toBeVisible();
 
@@ -184,8 +184,7 @@ test('a discarded edit’s photo is not offered again', async ({
   const page = await openApp(ana, {path: '/app/my-alerts'});
   await page.route('**/media', route => route.abort());
   await button(page, 'Edit Lost beagle').click();
-  await choosePhoto(page, await small());
-  await expectPhoto(page, 'Your photo', [400, 300]);
+  await addSmallPhoto(page);
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await goBack(page);
@@ -224,8 +223,7 @@ test('an alert’s photo is kept, replaced or removed by an edit', async ({
 
   await edit.click();
   await button(page, 'Remove photo').click();
-  await choosePhoto(page, await small());
-  await expectPhoto(page, 'Your photo', [400, 300]);
+  await addSmallPhoto(page);
   expect([photoRef, null]).not.toContain(await savedRef());
 
   await edit.click();

@@ -3,6 +3,16 @@ import {button, expect, test} from './support/test';
 
 const path = '/app/settings';
 
+/** `held` gives the save that holds `text`, stopped on its way. */
+async function holdSave(page, text) {
+  let hold;
+  const held = new Promise(resolve => (hold = resolve));
+  await page.route('**/account', route =>
+    route.request().postData()?.includes(text) ? hold(route) : route.continue(),
+  );
+  return {held};
+}
+
 test('name, contact, radius and the notification toggle are kept on the server', async ({
   server,
   openApp,
@@ -53,13 +63,7 @@ test('what is typed while a save is on its way is kept, and can be saved too', a
   const user = await server.signUp('Neighbour');
   const page = await openApp(user, {path});
   await page.getByLabel('Display name').fill('Nora');
-  const held = new Promise(resolve =>
-    page.route('**/account', route =>
-      route.request().postData()?.includes('Nora')
-        ? resolve(route)
-        : route.continue(),
-    ),
-  );
+  const {held} = await holdSave(page, 'Nora');
   await button(page, 'Save').click();
   const request = await held;
   await page.getByLabel('Contact (optional)').fill('@nora');
@@ -82,13 +86,7 @@ test('a toggle that fails says so, though the radius was changed after it', asyn
 }) => {
   const user = await server.signUp('Neighbour');
   const page = await openApp(user, {path});
-  let hold;
-  const held = new Promise(resolve => (hold = resolve));
-  await page.route('**/account', route =>
-    route.request().postData()?.includes('notificationsOn')
-      ? hold(route)
-      : route.continue(),
-  );
+  const {held} = await holdSave(page, 'notificationsOn');
   await page.getByRole('switch').click();
   await button(page, 'Larger radius').click();
   await (await held).abort();
